@@ -1,0 +1,56 @@
+import { Mutex } from 'async-mutex';
+
+import type { SqlConnection } from '../platform';
+
+export type SqlExecutor = Pick<SqlConnection, 'run' | 'getAll'>;
+
+/** The app's one connection. Calls run in order, so no statement joins another's transaction. */
+export interface Database extends SqlExecutor {
+  runTransaction<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+  /** For statements that a transaction forbids, such as `ATTACH` and `VACUUM`. */
+  runExclusive<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+}
+
+export async function withTransaction<Result>(
+  connection: SqlConnection,
+  task: (connection: SqlConnection) => Promise<Result>,
+): Promise<Result> {
+  await connection.execute('BEGIN');
+  try {
+    const result = await task(connection);
+    await connection.execute('COMMIT');
+    return result;
+  } catch (error) {
+    // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already; ROLLBACK then fails.
+    await connection.execute('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+export function createDatabase(connection: SqlConnection): Database {
+  const mutex = new Mutex();
+  const runExclusive: Database['runExclusive'] = (task) =>
+    mutex.runExclusive(() => task(connection));
+  return {
+    runExclusive,
+    runTransaction: (task) => runExclusive(() => withTransaction(connection, task)),
+    run: (sql, parameters) => runExclusive(() => connection.run(sql, parameters)),
+    getAll: (sql, parameters) => runExclusive(() => connection.getAll(sql, parameters)),
+  };
+}
+
+/** Inserts all `rows` in one statement. The keys of the first row name the columns. */
+export async function insertRows(
+  executor: SqlExecutor,
+  tableName: string,
+  rows: object[],
+): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) return;
+  const columnNames = Object.keys(firstRow);
+  await executor.run(
+    `INSERT INTO ${tableName} (${columnNames.map((name) => `"${name}"`).join(', ')})
+     SELECT ${columnNames.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
