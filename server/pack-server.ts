@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import sirv from 'sirv';
+
+const MOUNT_PATH = '/packs';
+
+export interface PackServer {
+  /** The loopback origin, such as http://127.0.0.1:4000. Packs are under `${url}/packs/`. */
+  url: string;
+  close: () => Promise<void>;
+}
+
+export interface PackServerOptions {
+  /** 0 selects a free port. */
+  port: number;
+  /** Holds one subdirectory per module. It need not exist yet. */
+  directory: string;
+}
+
+/** Listens on every network interface, so that a phone on the same network can download. */
+export async function startPackServer({ port, directory }: PackServerOptions): Promise<PackServer> {
+  const serveFile = sirv(directory, {
+    // Reads the directory on each request instead of once at startup, so a rebuild needs no restart.
+    dev: true,
+    extensions: [],
+    setHeaders: (response, pathname) => {
+      // Every other file has its content hash in its name.
+      const isManifest = pathname.endsWith('/manifest.json');
+      response.setHeader('Cache-Control', isManifest ? 'no-store' : 'max-age=31536000, immutable');
+    },
+  });
+
+  const server = createServer((request, response) => {
+    response.setHeader('Access-Control-Allow-Origin', '*');
+    response.setHeader('Access-Control-Allow-Headers', '*');
+    if (request.method === 'OPTIONS') {
+      response.writeHead(204).end();
+    } else if (request.method !== 'GET' && request.method !== 'HEAD') {
+      response.writeHead(405, { Allow: 'GET, HEAD, OPTIONS' }).end();
+    } else if (request.url?.startsWith(`${MOUNT_PATH}/`)) {
+      request.url = request.url.slice(MOUNT_PATH.length);
+      serveFile(request, response);
+    } else {
+      response.writeHead(404).end();
+    }
+  });
+  await once(server.listen(port), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
