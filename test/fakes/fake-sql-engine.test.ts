@@ -42,3 +42,14 @@ it('opens an empty database after moveDatabase', async () => {
   expect(await nextConnection.getAll('SELECT name FROM sqlite_master')).toEqual([]);
   expect(files.listAllPaths()).toEqual(['documents/moved.db']);
 });
+
+it('moves a corrupt database unchanged', async () => {
+  const { sqlEngine, files } = createFakePlatform();
+  const corruptBytes = new Uint8Array(4096).fill(7);
+  sqlEngine.databaseBytes = corruptBytes;
+  const connection = await sqlEngine.openDatabase();
+  await expect(connection.getAll('SELECT * FROM sqlite_master')).rejects.toThrow('not a database');
+  await connection.close();
+  await sqlEngine.moveDatabase('documents/corrupt.db');
+  expect(files.readFile('documents/corrupt.db')).toEqual(corruptBytes);
+});

@@ -17,6 +17,20 @@ async function createSqlJsDatabase(bytes: Uint8Array | null): Promise<Database> 
   return new sqlJs.Database(bytes && new Uint8Array(bytes));
 }
 
+/** Returns the committed content, or null for a corrupt file, which sql.js cannot export. */
+function closeAndExport(database: Database): Uint8Array | null {
+  try {
+    // sql.js cannot export inside a transaction. SAVEPOINT opens one when none is open.
+    database.run('SAVEPOINT closing; ROLLBACK');
+    return database.export();
+  } catch (error) {
+    if (/not a database|malformed|unsupported file format/.test(String(error))) return null;
+    throw error;
+  } finally {
+    database.close();
+  }
+}
+
 /** Real SQLite through sql.js. Foreign keys are off on each new connection, as on a phone. */
 export class FakeSqlEngine implements SqlEngine {
   /** Runs before each statement. Throw from it to simulate a full disk or a kill. */
@@ -67,10 +81,7 @@ export class FakeSqlEngine implements SqlEngine {
   /** Closes the open connection, if any, and stores the committed content in `databaseBytes`. */
   closeDatabase(): void {
     if (!this.database) return;
-    // sql.js cannot export inside a transaction. SAVEPOINT opens one when none is open.
-    this.database.run('SAVEPOINT closing; ROLLBACK');
-    this.databaseBytes = this.database.export();
-    this.database.close();
+    this.databaseBytes = closeAndExport(this.database) ?? this.databaseBytes;
     this.database = null;
   }
 
@@ -92,9 +103,8 @@ export class FakeSqlEngine implements SqlEngine {
     try {
       return await task((fileOwner as Database & { filename: string }).filename);
     } finally {
-      const bytes = fileOwner.export();
-      fileOwner.close();
-      if (bytes.length > 0) await this.files.writeFile(path, bytes);
+      const bytes = closeAndExport(fileOwner);
+      if (bytes?.length) await this.files.writeFile(path, bytes);
     }
   }
 }
