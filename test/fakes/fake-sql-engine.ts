@@ -19,13 +19,12 @@ async function createSqlJsDatabase(bytes: Uint8Array | null): Promise<Database> 
 
 /** Returns the committed content, or null for a corrupt file, which sql.js cannot export. */
 function closeAndExport(database: Database): Uint8Array | null {
+  // sql.js cannot export inside a transaction. SAVEPOINT opens one when none is open.
+  database.run('SAVEPOINT closing; ROLLBACK');
   try {
-    // sql.js cannot export inside a transaction. SAVEPOINT opens one when none is open.
-    database.run('SAVEPOINT closing; ROLLBACK');
     return database.export();
-  } catch (error) {
-    if (/not a database|malformed|unsupported file format/.test(String(error))) return null;
-    throw error;
+  } catch {
+    return null;
   } finally {
     database.close();
   }
