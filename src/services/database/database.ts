@@ -11,14 +11,16 @@ export interface Database extends SqlExecutor {
   runExclusive<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
 }
 
+/** With `endStatement` ROLLBACK, `task` is a dry run. */
 export async function withTransaction<Result>(
   connection: SqlConnection,
   task: (connection: SqlConnection) => Promise<Result>,
+  endStatement: 'COMMIT' | 'ROLLBACK' = 'COMMIT',
 ): Promise<Result> {
   await connection.execute('BEGIN');
   try {
     const result = await task(connection);
-    await connection.execute('COMMIT');
+    await connection.execute(endStatement);
     return result;
   } catch (error) {
     // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already; ROLLBACK then fails.
@@ -53,4 +55,23 @@ export async function insertRows(
      SELECT ${columnNames.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)`,
     [JSON.stringify(rows)],
   );
+}
+
+/** The two header fields that identify the format of the file attached as `schemaName`. */
+export async function readFileHeader(
+  executor: SqlExecutor,
+  schemaName: string,
+): Promise<{ applicationId: number; userVersion: number }> {
+  return {
+    applicationId: await getScalar(executor, `PRAGMA ${schemaName}.application_id`),
+    userVersion: await getScalar(executor, `PRAGMA ${schemaName}.user_version`),
+  };
+}
+
+/** The first column of the first row. Rejects when `sql` returns no row. */
+export async function getScalar<Value>(executor: SqlExecutor, sql: string): Promise<Value> {
+  const [row] = await executor.getAll<Record<string, Value>>(sql);
+  const [value] = Object.values(row ?? {});
+  if (value === undefined) throw new Error(`Expected one row, received none: ${sql}`);
+  return value;
 }

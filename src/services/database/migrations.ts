@@ -137,5 +137,12 @@ export const MIGRATIONS: string[] = [
     message TEXT NOT NULL,
     stimulusId TEXT
   ) STRICT;
+
+  -- AsyncStorage cannot join a transaction, so a value that must commit with one waits here.
+  CREATE TABLE PendingStoreState (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    settingsJson TEXT NOT NULL,
+    resumePositionsJson TEXT NOT NULL
+  ) STRICT;
   `,
 ];
