@@ -5,18 +5,18 @@ import type { InfoPage } from './types';
 
 export function buildIsolationPage(context: PageContext): InfoPage {
   const { sound, examples, errors } = context;
-  const { sustained, syllables, elicitation, caution, animal, householdItem } = examples;
+  const { sustained, syllables, elicitation, animal, householdItem } = examples;
 
   return buildDrillPage(context, {
     title: 'Isolation',
-    scoring: buildProductionScoring(context, errors.inIsolation),
+    scoring: buildProductionScoring(context, errors.inIsolation, examples.isolationNote),
     facilitator: {
       intro: `Isolation means the sound all by itself: “${sustained},” not the name of the letter. The child learns where the tongue goes.`,
       steps: [
         'Look at the mouth picture together and read the tips aloud. A mirror helps.',
         `Tap Listen, then have the child hold “${sustained}” for about a second.`,
         'Score each try. Now and then, tap Record and Play back so the child can hear it too.',
-        `If the sound won’t come, tell the child: ${elicitation} ${caution}`,
+        `If the sound won’t come, give this cue: ${elicitation}`,
         DRILL_CONTROLS_STEP,
       ],
       notes: {
@@ -33,7 +33,7 @@ export function buildIsolationPage(context: PageContext): InfoPage {
         'Go over the mouth diagram and tips, with a mirror if possible.',
         `Tap Listen. The learner holds “${sustained}” for about a second.`,
         'Score each try. Record and Play back let the learner judge it too.',
-        `A cue to offer if the sound won’t come: ${elicitation} ${caution}`,
+        `A cue to offer if the sound won’t come: ${elicitation}`,
         DRILL_CONTROLS_STEP,
       ],
       notes: {
@@ -50,7 +50,7 @@ export function buildIsolationPage(context: PageContext): InfoPage {
         'Look at the mouth picture and read the tips. Use a mirror if you can.',
         `Tap Listen. Then tap Record and hold “${sustained}” for about a second.`,
         'Tap Compare to hear the model, then yourself. Score what you hear in your recording.',
-        `If the sound won’t come, try this. ${elicitation} ${caution}`,
+        `If the sound won’t come, try this. ${elicitation}`,
         DRILL_CONTROLS_STEP,
       ],
       notes: {

@@ -15,8 +15,9 @@ export interface SoundExamples {
   nickname: string;
   /** A sentence on how to elicit the sound, addressed to the learner. */
   elicitation: string;
-  /** A sentence on what is difficult about this sound. */
-  caution: string;
+  /** Scoring advice for the sound on its own, and for the sound in a word. */
+  isolationNote: string;
+  wordNote: string;
   correct: string;
   approximation: string;
   errors: Record<AgeGroup, SoundErrors>;
@@ -40,7 +41,8 @@ export const SOUND_EXAMPLES: Record<ModuleId, SoundExamples> = {
     sustained: 'rrr',
     nickname: 'the growling sound',
     elicitation: 'Say “eee” and slowly pull your tongue back until it turns into “rrr.”',
-    caution: 'Bunched and Tip up are both right, so keep the one that works.',
+    wordNote: 'Some vowels make R harder. The “or” in “door” is often the last to come.',
+    isolationNote: 'Bunched and Tip up are both right, so keep the one that works.',
     correct: 'A strong, clear R, with the lips only a little rounded.',
     approximation: 'A weak R, partway to W or “uh.”',
     errors: {
@@ -75,7 +77,9 @@ export const SOUND_EXAMPLES: Record<ModuleId, SoundExamples> = {
     sustained: 'sss',
     nickname: 'the snake sound',
     elicitation: 'Say “t-t-t” and let the last one leak into “tsss.”',
-    caution: 'A slushy S, with air leaking sideways, needs a speech-language pathologist.',
+    wordNote:
+      'Go by the sound, not the spelling: the C in “pencil” is S, and the S in “nose” is Z.',
+    isolationNote: 'A slushy S, with air leaking sideways, needs a speech-language pathologist.',
     correct: 'A thin, sharp hiss, with the tongue behind the teeth.',
     approximation: 'A dull S, partway to TH or SH.',
     errors: {
@@ -110,7 +114,9 @@ export const SOUND_EXAMPLES: Record<ModuleId, SoundExamples> = {
     sustained: 'lll',
     nickname: 'the singing sound',
     elicitation: 'Say “ahh,” keep your mouth open and lift only your tongue tip to the ridge.',
-    caution: 'If it comes out as W, a small smile keeps the lips from rounding.',
+    wordNote:
+      'L sounds deeper at the end of a word (“bell”) than at the start (“lion”). That is correct.',
+    isolationNote: 'If it comes out as W, a small smile keeps the lips from rounding.',
     correct: 'A clear L, with the tongue tip up and the lips not rounded.',
     approximation: 'The tongue lifts, but a little W or R is mixed in.',
     errors: {

@@ -14,7 +14,7 @@ export function buildWordPage(context: PageContext): InfoPage {
 
   return buildDrillPage(context, {
     title: 'Word drills',
-    scoring: buildProductionScoring(context, errors.inWords),
+    scoring: buildProductionScoring(context, errors.inWords, examples.wordNote),
     facilitator: {
       intro: `The child says the sound in one word at a time. ${positions}`,
       steps: [
@@ -76,9 +76,9 @@ export function buildPhrasePage(context: PageContext): InfoPage {
 
   return buildDrillPage(context, {
     title: 'Phrase drills',
-    scoring: buildProductionScoring(context, errors.inWords),
+    scoring: buildProductionScoring(context, errors.inWords, examples.wordNote),
     facilitator: {
-      intro: `Now the word has company: two to four words, like “a baby ${animal}.” Each phrase has just one ${sound} sound.`,
+      intro: `The child says two to four words together, like “a baby ${animal}.” Each phrase has just one ${sound} sound.`,
       steps: [
         'Show the picture and let the phrase play. The child doesn’t need to read.',
         'Have the child say the whole phrase in one breath.',
@@ -137,7 +137,7 @@ export function buildSentencePage(context: PageContext): InfoPage {
 
   return buildDrillPage(context, {
     title: 'Sentence drills',
-    scoring: buildProductionScoring(context, errors.inWords),
+    scoring: buildProductionScoring(context, errors.inWords, examples.wordNote),
     facilitator: {
       intro: `The last level: a whole sentence with one ${sound} sound in it. After this, the child is ready to practice in conversation.`,
       steps: [
