@@ -21,16 +21,9 @@ export interface PackServerOptions {
 
 /** Listens on every network interface, so that a phone on the same network can download. */
 export async function startPackServer({ port, directory }: PackServerOptions): Promise<PackServer> {
-  const serveFile = sirv(directory, {
-    // Reads the directory on each request instead of once at startup, so a rebuild needs no restart.
-    dev: true,
-    extensions: [],
-    setHeaders: (response, pathname) => {
-      // Every other file has its content hash in its name.
-      const isManifest = pathname.endsWith('/manifest.json');
-      response.setHeader('Cache-Control', isManifest ? 'no-store' : 'max-age=31536000, immutable');
-    },
-  });
+  // With `dev`, sirv reads the directory on each request, so a rebuild needs no restart, and sends
+  // Cache-Control: no-store, so a client sees neither an old manifest nor a cached corrupt file.
+  const serveFile = sirv(directory, { dev: true, extensions: [] });
 
   const server = createServer((request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
@@ -41,6 +34,8 @@ export async function startPackServer({ port, directory }: PackServerOptions): P
       response.writeHead(405, { Allow: 'GET, HEAD, OPTIONS' }).end();
     } else if (request.url?.startsWith(`${MOUNT_PATH}/`)) {
       request.url = request.url.slice(MOUNT_PATH.length);
+      // sirv throws on a reversed byte range, and HTTP lets a server ignore the header.
+      delete request.headers.range;
       serveFile(request, response);
     } else {
       response.writeHead(404).end();

@@ -4,3 +4,4 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const CONTENT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content');
 export const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache');
 export const DIST_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
+export const PACK_DIRECTORY = path.join(DIST_DIRECTORY, 'packs');

@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+const MAX_LISTED_PROBLEMS = 30;
+
 export interface SourceLocation {
   filePath: string;
   /** One-based; absent when the problem concerns the whole file. */
@@ -25,8 +27,10 @@ export function formatProblem(problem: ContentProblem): string {
 export class ContentError extends Error {
   override name = 'ContentError';
 
-  constructor(readonly problems: ContentProblem[]) {
-    super(problems.map(formatProblem).join('\n'));
+  constructor(problems: ContentProblem[]) {
+    const lines = problems.slice(0, MAX_LISTED_PROBLEMS).map(formatProblem);
+    const omittedCount = problems.length - lines.length;
+    super([...lines, ...(omittedCount > 0 ? [`and ${omittedCount} more`] : [])].join('\n'));
   }
 }
 

@@ -23,7 +23,8 @@ function parseRecords(text: string) {
   let line = 1;
   let offset = 0;
   Papa.parse<string[]>(text, {
-    delimiter: ',',
+    // Spreadsheets in some regions save semicolons or tabs. The header shows which.
+    delimiter: /[,;\t]/.exec(text)?.[0] ?? ',',
     step: ({ data, errors, meta }) => {
       records.push({ line, cells: data.map(normalizeCell), error: errors[0]?.message });
       line += text.slice(offset, meta.cursor).split('\n').length - 1;
@@ -46,7 +47,7 @@ export function readTable<Column extends string>(
   const headerNames = header?.cells.map((cell) => cell.toLowerCase()) ?? [];
   const columnIndexes = columns.map((column) => headerNames.indexOf(column.toLowerCase()));
   if (columnIndexes.includes(-1)) {
-    const cause = `expected the header "${columns.join(',')}", found ${JSON.stringify(headerNames.join(','))}; save the table as comma-separated UTF-8 with the header first`;
+    const cause = `expected the header "${columns.join(',')}", found ${JSON.stringify(headerNames.join(','))}; save the table as UTF-8 CSV with the header first`;
     return { rows: [], problems: [createProblem({ filePath, line: header?.line ?? 1 }, cause)] };
   }
 

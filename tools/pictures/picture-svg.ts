@@ -17,7 +17,7 @@ function parseSvg(source: string): { document: Document; root: Element } {
     onError: (_level, message) => {
       throw new Error(message);
     },
-  }).parseFromString(source, 'image/svg+xml');
+  }).parseFromString(source, 'text/xml');
   const root = document.documentElement;
   if (root?.namespaceURI !== SVG_NAMESPACE) {
     throw new Error(`the root element must be <svg xmlns="${SVG_NAMESPACE}">`);
