@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { EXPECTED_COUNTS, type Manifest, PROMPT_IDS, type Stimulus } from './pack';
 import {
