@@ -1,0 +1,35 @@
+import { chromium, type Browser } from 'playwright-core';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const LAUNCH_ARGUMENTS = [
+  '--use-fake-device-for-media-stream',
+  '--autoplay-policy=no-user-gesture-required',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-quic',
+  '--disable-sync',
+  '--no-first-run',
+];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
+  }
+  return executablePath;
+}
+
+/**
+ * Headless Chromium with a microphone that produces a tone. A context may use it when it is created
+ * with `permissions: ['microphone']`; any other context denies the request.
+ */
+export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [...LAUNCH_ARGUMENTS, ...extraArguments],
+  });
+}

@@ -1,0 +1,5 @@
+import { App } from '@/App';
+
+import { startPreview } from './web/start-preview';
+
+startPreview(App);
