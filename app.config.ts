@@ -17,9 +17,6 @@ function assertReleasePackUrl(packUrl = ''): void {
   }
 }
 
-// Expo CLI sets NODE_ENV before it bundles a release, also when Xcode or Gradle runs it.
-if (process.env.NODE_ENV === 'production') assertReleasePackUrl(process.env.EXPO_PUBLIC_PACK_URL);
-
 const config: ExpoConfig = {
   name: 'Fivefinch',
   slug: 'fivefinch',
@@ -71,4 +68,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// A function, because Expo CLI loads this module once and sets NODE_ENV only before it bundles.
+export default function getConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === 'production') assertReleasePackUrl(process.env.EXPO_PUBLIC_PACK_URL);
+  return config;
+}
