@@ -50,3 +50,11 @@ export const AUDIENCE_PROFILES: Record<Audience, AudienceProfile> = {
 export function getAudience(student: { isSelf: boolean; ageGroup: AgeGroup }): Audience {
   return student.isSelf ? 'self' : student.ageGroup;
 }
+
+/** Whom to address on a screen that is about no one student. */
+export function getDefaultAudience(
+  students: { isSelf: boolean; ageGroup: AgeGroup; archived: boolean }[],
+): Audience {
+  const audiences = students.filter((student) => !student.archived).map(getAudience);
+  return AUDIENCES.find((audience) => audiences.includes(audience)) ?? 'child';
+}

@@ -9,6 +9,7 @@ function createTailwind(scheme: ColorScheme): TailwindFn {
       fontFamily: {
         heading: [FONT_FAMILIES.heading],
         regular: [FONT_FAMILIES.regular],
+        caption: [FONT_FAMILIES.medium],
         strong: [FONT_FAMILIES.strong],
       },
     },

@@ -1,51 +1,71 @@
-import type { PlaybackAdapter, PlaybackResult } from './platform';
+import { logError } from './error-log';
+import type { PlaybackResult } from './platform';
+import type { Services } from './services';
 
 export interface Clip {
   uri: string;
   volume: number;
-  rate: number;
+  rate?: number;
   /** Silence before the clip. */
   delayMs?: number;
+  /** Named in the error log when the clip fails. */
+  stimulusId?: string;
+  /** Called before the silence. */
   onStart?: () => void;
 }
 
 export type SequenceResult = PlaybackResult | 'failed';
 
 export interface ClipPlayer {
-  /** Plays `clips` in order, replacing any sequence in progress. Stops at the first failure. */
-  playClips(clips: Clip[], onError: (error: unknown, clip: Clip) => void): Promise<SequenceResult>;
+  /** Plays `clips` in order, replacing any sequence in progress. A failure is logged and ends it. */
+  playClips(clips: Clip[]): Promise<SequenceResult>;
   stop(): void;
 }
 
-export function createClipPlayer(playback: PlaybackAdapter): ClipPlayer {
-  let currentSequenceId = 0;
+function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timeoutId = setTimeout(resolve, delayMs);
+    signal.addEventListener('abort', () => {
+      clearTimeout(timeoutId);
+      resolve();
+    });
+  });
+}
+
+export function createClipPlayer(services: Services): ClipPlayer {
+  let currentSequence: AbortController | null = null;
 
   function stop(): void {
-    currentSequenceId += 1;
-    playback.stop();
+    if (currentSequence === null) return;
+    currentSequence.abort();
+    currentSequence = null;
+    services.playback.stop();
   }
 
-  return {
-    stop,
-    async playClips(clips, onError) {
-      stop();
-      const sequenceId = currentSequenceId;
-      const isCurrent = () => sequenceId === currentSequenceId;
-      for (const clip of clips) {
-        if (clip.delayMs) await new Promise((resolve) => setTimeout(resolve, clip.delayMs));
-        if (!isCurrent()) return 'stopped';
-        clip.onStart?.();
-        try {
-          const result = await playback.play(clip.uri, { volume: clip.volume, rate: clip.rate });
-          if (!isCurrent()) return 'stopped';
-          if (result !== 'finished') return result;
-        } catch (error) {
-          if (!isCurrent()) return 'stopped';
-          onError(error, clip);
-          return 'failed';
-        }
-      }
-      return 'finished';
-    },
-  };
+  async function playClip(clip: Clip, signal: AbortSignal): Promise<SequenceResult> {
+    const { uri, volume, rate = 1, delayMs, stimulusId } = clip;
+    clip.onStart?.();
+    if (delayMs) await waitUnlessAborted(delayMs, signal);
+    if (signal.aborted) return 'stopped';
+    try {
+      return await services.playback.play(uri, { volume, rate });
+    } catch (error) {
+      void logError(services, 'audio', error, stimulusId);
+      return 'failed';
+    }
+  }
+
+  async function playClips(clips: Clip[]): Promise<SequenceResult> {
+    stop();
+    currentSequence = new AbortController();
+    const { signal } = currentSequence;
+    for (const clip of clips) {
+      const result = await playClip(clip, signal);
+      if (signal.aborted) return 'stopped';
+      if (result !== 'finished') return result;
+    }
+    return 'finished';
+  }
+
+  return { playClips, stop };
 }

@@ -44,6 +44,19 @@ export async function getSessionDetail(
   return { ...toSavedSession(row), responses };
 }
 
+/** The student's sessions in every module that started at or after `startMs`. */
+export async function listSessionsSince(
+  { database }: Services,
+  studentId: string,
+  startMs: number,
+): Promise<SavedSession[]> {
+  const rows = await database.getAll<SessionRow>(
+    `SELECT ${SESSION_COLUMNS} FROM Session WHERE studentId = ? AND startedAt >= ?`,
+    [studentId, startMs],
+  );
+  return rows.map(toSavedSession);
+}
+
 export async function getVowelAccuracy(
   { database }: Services,
   sessionIds: string[],

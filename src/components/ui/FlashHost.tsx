@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/hooks/useTheme';
+
+import { Notice } from './Notice';
+import { COLUMN_CLASSES } from './Screen';
+
+/** `Notice` announces the text, which the library does not. */
+function FlashContent({ message }: MessageComponentProps) {
+  const { tw } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[tw`${COLUMN_CLASSES}`, { paddingTop: top + 8 }]}>
+      <Notice variant={message.type === 'danger' ? 'error' : 'success'} text={message.message} />
+    </View>
+  );
+}
+
+export function FlashHost() {
+  return <FlashMessage position="top" MessageComponent={FlashContent} />;
+}

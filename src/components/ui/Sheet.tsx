@@ -1,0 +1,104 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MOTION_MS } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+
+import { MAX_COLUMN_WIDTH } from './Screen';
+
+const TOP_MARGIN = 12;
+const ANIMATION_CONFIG = { duration: MOTION_MS.slow };
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close"
+    />
+  );
+}
+
+// The library's own background and handle are exposed to screen readers as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { tw } = useTheme();
+  return <View style={[style, tw`rounded-t-[28px] bg-card`]} />;
+}
+
+function SheetHandle() {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`items-center py-2.5`}>
+      <View style={tw`h-1 w-10 rounded-full bg-line`} />
+    </View>
+  );
+}
+
+interface SheetProps {
+  label: string;
+  /** Called when the user dismisses the sheet; the parent then stops rendering it. */
+  onClose: () => void;
+  /** Rendered in a portal above the navigator, so navigation hooks do not work inside. */
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export function Sheet({ label, onClose, children }: SheetProps) {
+  const { tw } = useTheme();
+  const { system } = useServices();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    modalRef.current?.present();
+    const releaseBackButton = system.interceptBackButton(() => closeSheet());
+    return () => {
+      isMountedRef.current = false;
+      releaseBackButton();
+    };
+  }, [system]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The modal also reports the end of the closing animation that follows an unmount.
+      onDismiss={() => isMountedRef.current && onClose()}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={SheetBackdrop}
+      topInset={insets.top + TOP_MARGIN}
+      keyboardBlurBehavior="restore"
+      style={{ marginHorizontal: Math.max(0, (width - MAX_COLUMN_WIDTH) / 2) }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={label}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[tw`gap-4 px-5 pt-1`, { paddingBottom: insets.bottom + 16 }]}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,61 @@
+import { createContext, useContext } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorToken } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+const VARIANT_CLASSES = {
+  figure: 'font-heading text-[48px] leading-[58px]',
+  display: 'font-heading text-[32px] leading-[38px]',
+  tabTitle: 'font-heading text-[26px] leading-[33px]',
+  title: 'font-heading text-[20px] leading-[26px]',
+  cardTitle: 'font-heading text-[17px] leading-[23px]',
+  body: 'font-regular text-[16px] leading-[23px]',
+  bodyStrong: 'font-strong text-[16px] leading-[22px]',
+  small: 'font-regular text-[14px] leading-[20px]',
+  smallStrong: 'font-strong text-[14px] leading-[20px]',
+  caption: 'font-caption text-[12px] leading-[16px]',
+  captionStrong: 'font-strong text-[12px] leading-[16px]',
+  overline: 'font-strong text-[12px] leading-[16px] uppercase tracking-[0.6px]',
+};
+
+/** The scale limit of large headings, figures and text inside fixed shapes. */
+export const LIMITED_TEXT_SCALE = 1.3;
+const LARGE_VARIANTS = ['figure', 'display', 'tabTitle'];
+
+/** The largest system text scale that text below the provider follows. */
+export const TextScaleLimitContext = createContext(2);
+
+export interface TypographyProps extends TextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  tone?: ColorToken;
+  isCentered?: boolean;
+  isTabular?: boolean;
+}
+
+export function Typography({
+  variant = 'body',
+  tone = 'ink',
+  isCentered,
+  isTabular,
+  style,
+  ...textProps
+}: TypographyProps) {
+  const { tw, colors } = useTheme();
+  const scaleLimit = useContext(TextScaleLimitContext);
+  return (
+    <Text
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? LIMITED_TEXT_SCALE : scaleLimit}
+      {...textProps}
+      style={[
+        tw.style(
+          VARIANT_CLASSES[variant],
+          isCentered && 'text-center',
+          isTabular && 'tabular-nums',
+        ),
+        { color: colors[tone] },
+        style,
+      ]}
+    />
+  );
+}
