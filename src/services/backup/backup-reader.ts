@@ -17,8 +17,8 @@ import { BACKUP_APPLICATION_ID, BACKUP_COLUMNS, BACKUP_FORMAT_VERSION } from './
 
 const MAX_EPOCH_MS = Date.UTC(9999, 0);
 const isInvalidTime = (column: string) => `${column} NOT BETWEEN 0 AND ${MAX_EPOCH_MS}`;
-/** Ids are joined into keys and lists. */
-const IS_INVALID_ID = `id = '' OR id GLOB '*[^0-9A-Za-z_-]*'`;
+/** An id with a NUL or invalid UTF-8 changes when JavaScript reads it, and then matches no row. */
+const IS_INVALID_ID = `id GLOB '*[^ -~]*' OR length(id) <> octet_length(id)`;
 
 /** Conditions for values that the app's schema accepts but its code cannot use. */
 const INVALID_ROW_CONDITIONS = {
@@ -35,7 +35,9 @@ export function toBackupError(error: unknown): unknown {
   if (error instanceof BackupError) return error;
   const message = getErrorMessage(error);
   if (isNotADatabaseError(error)) return new BackupError('notABackup', message, { cause: error });
-  if (isCorruptionError(error) || isSchemaMismatchError(error)) {
+  // ATTACH reports this when the page that holds the schema is unreadable.
+  const isUnattachable = message.includes('unable to open database:');
+  if (isUnattachable || isCorruptionError(error) || isSchemaMismatchError(error)) {
     return new BackupError('damaged', message, { cause: error });
   }
   return error;
@@ -73,8 +75,11 @@ export async function assertBackupIntact(executor: SqlExecutor, sizeBytes: numbe
   if (result !== 'ok') throw new BackupError('damaged', `integrity_check failed: ${result}`);
 
   for (const [tableName, condition] of Object.entries(INVALID_ROW_CONDITIONS)) {
+    // Rows are numbered from 1 without a gap, which the batches of a restore rely on.
     const rows = await executor.getAll(
-      `SELECT 1 FROM backup.${tableName} WHERE ${condition} LIMIT 1`,
+      `SELECT 1 FROM backup.${tableName}
+       WHERE rowid NOT BETWEEN 1 AND (SELECT count(*) FROM backup.${tableName}) OR ${condition}
+       LIMIT 1`,
     );
     if (rows.length > 0) throw new BackupError('damaged', `Table ${tableName} has an invalid row`);
   }

@@ -3,6 +3,7 @@ import { MODULE_IDS } from '@/domain/steps';
 import { runCleanupTasks } from '../database/cleanup';
 import { getScalar, withTransaction, type SqlExecutor } from '../database/database';
 import { applyPendingStoreState, stageStoreState } from '../database/pending-store-state';
+import { isCorruptionError } from '../database/sqlite-errors';
 import { logError } from '../error-log';
 import { refreshLevelStatus } from '../level-progress';
 import type { PickedFile, SqlConnection } from '../platform';
@@ -29,6 +30,12 @@ export interface BackupPreview {
 }
 
 const INSPECTED_FILE_PATH = `${RESTORE_DIRECTORY}/backup.db` as const;
+/** expo-sqlite keeps the journal of a statement in memory, about 130 bytes per inserted response. */
+export const BATCH_ROW_COUNT = 20_000;
+
+function countRows(executor: SqlExecutor, tableName: string): Promise<number> {
+  return getScalar(executor, `SELECT count(*) FROM ${tableName}`);
+}
 
 /** Calls `task` with the inspected file attached. Errors in its content become `BackupError`. */
 async function withInspectedFile<Result>(
@@ -48,11 +55,20 @@ async function withInspectedFile<Result>(
 /** Call inside a transaction. The schema's constraints validate each row. */
 async function replaceRecords(executor: SqlExecutor): Promise<void> {
   // Cascades to the history, levels, recording rows and drafts.
-  await executor.run('DELETE FROM main.Student');
+  await executor.run('DELETE FROM main.Student').catch((error: unknown) => {
+    // Reworded, so that it is not taken for damage to the backup.
+    if (isCorruptionError(error)) throw new Error('The main database is corrupt', { cause: error });
+    throw error;
+  });
   for (const [tableName, columns] of Object.entries(BACKUP_COLUMNS)) {
-    await executor.run(
-      `INSERT INTO main.${tableName} (${columns}) SELECT ${columns} FROM backup.${tableName}`,
-    );
+    const rowCount = await countRows(executor, `backup.${tableName}`);
+    for (let offset = 0; offset < rowCount; offset += BATCH_ROW_COUNT) {
+      await executor.run(
+        `INSERT INTO main.${tableName} (${columns})
+         SELECT ${columns} FROM backup.${tableName} WHERE rowid BETWEEN ? AND ?`,
+        [offset + 1, offset + BATCH_ROW_COUNT],
+      );
+    }
   }
 }
 
@@ -68,18 +84,16 @@ async function createPreview(connection: SqlConnection, sizeBytes: number): Prom
   await assertBackupIntact(connection, sizeBytes);
   const { createdAt } = await readBackupMetadata(connection);
   await withTransaction(connection, replaceRecords, 'ROLLBACK');
-  const countRows = (tableName: string) =>
-    getScalar<number>(connection, `SELECT count(*) FROM ${tableName}`);
   return {
     createdAt,
     incoming: {
-      studentCount: await countRows('backup.Student'),
-      sessionCount: await countRows('backup.Session'),
+      studentCount: await countRows(connection, 'backup.Student'),
+      sessionCount: await countRows(connection, 'backup.Session'),
     },
     replaced: {
-      studentCount: await countRows('main.Student'),
-      sessionCount: await countRows('main.Session'),
-      recordingCount: await countRows('main.Recording'),
+      studentCount: await countRows(connection, 'main.Student'),
+      sessionCount: await countRows(connection, 'main.Session'),
+      recordingCount: await countRows(connection, 'main.Recording'),
     },
   };
 }

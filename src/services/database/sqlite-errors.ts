@@ -2,9 +2,11 @@ import { getErrorMessage } from '../error-log';
 
 // The drivers expose no SQLite result code, but each includes SQLite's message in its own.
 
-/** SQLITE_NOTADB. */
+/** SQLITE_NOTADB, or a header that this app never writes. */
 export function isNotADatabaseError(error: unknown): boolean {
-  return /file is not a database|unsupported file format/.test(getErrorMessage(error));
+  return /file is not a database|unsupported file format|same text encoding/.test(
+    getErrorMessage(error),
+  );
 }
 
 /** SQLITE_CORRUPT or SQLITE_NOTADB. */

@@ -19,7 +19,6 @@ export function readMediaArchive(
   bytes: Uint8Array,
   mediaPaths: Set<string>,
 ): [path: string, content: Uint8Array][] {
-  const declaredSizes = new Map<string, number>();
   let totalBytes = 0;
 
   // fflate calls this before it allocates memory for the entry.
@@ -38,19 +37,13 @@ export function readMediaArchive(
       throw new Error(`the pack has more than ${MAX_MEDIA_FILE_COUNT} media files`);
     }
     totalBytes += size;
-    if (totalBytes > bytes.length) throw new Error('the entries are larger than the archive');
+    if (totalBytes > bytes.length) throw new Error('its entries overlap');
     mediaPaths.add(name);
-    declaredSizes.set(name, size);
     return true;
   };
 
   try {
-    const contents = unzipSync(bytes, { filter: acceptEntry });
-    return [...declaredSizes].map(([path, size]) => {
-      const content = contents[path];
-      if (content?.length !== size) throw new Error(`entry "${path}" is truncated`);
-      return [path, content];
-    });
+    return Object.entries(unzipSync(bytes, { filter: acceptEntry }));
   } catch (error) {
     throw new PackValidationError(`Invalid archive ${archivePath}: ${getErrorMessage(error)}`);
   }
