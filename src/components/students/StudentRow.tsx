@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { LetterTile } from '@/components/modules/PastelTile';
+import { useQuickStart } from '@/components/session/QuickStartProvider';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Typography } from '@/components/ui/Typography';
+import { formatRelativeDate } from '@/domain/dates';
+import { formatActiveStep, formatSessionResult } from '@/domain/session-wording';
+import { getInitials } from '@/domain/student';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCurrentHour } from '@/hooks/useCurrentHour';
+import { useTheme } from '@/hooks/useTheme';
+import type { CaseloadEntry } from '@/services/caseload';
+
+import { AccuracyRing } from './AccuracyRing';
+
+const RING_MIN_WIDTH = 360;
+
+interface StudentRowProps {
+  entry: CaseloadEntry;
+  showsAccuracy?: boolean;
+  action: ReactNode;
+}
+
+export function StudentRow({ entry, showsAccuracy = false, action }: StudentRowProps) {
+  const { tw } = useTheme();
+  const navigation = useAppNavigation();
+  const nowMs = useCurrentHour();
+  const { width, fontScale } = useWindowDimensions();
+  const { name, lastSession } = entry;
+  const level = `${entry.activeModuleId} · ${formatActiveStep(entry.activeStepId)}`;
+  const lastDate = lastSession ? formatRelativeDate(lastSession, nowMs) : 'No sessions yet';
+  const ringSession = showsAccuracy && width / fontScale >= RING_MIN_WIDTH ? lastSession : null;
+
+  return (
+    <Card style={tw`mb-2.5 flex-row items-center gap-0 p-0 pr-3`}>
+      <PressableSurface
+        aria-label={[name, level, lastDate, ringSession && formatSessionResult(ringSession)]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => navigation.navigate('StudentDetail', { studentId: entry.id })}
+        style={tw`flex-1 flex-row items-center gap-3 p-3`}
+      >
+        <LetterTile moduleId={entry.activeModuleId} size={48} initials={getInitials(name)} />
+        <View style={tw`flex-1`}>
+          <View style={tw`flex-row flex-wrap items-center gap-x-1.5`}>
+            <Typography variant="bodyStrong" numberOfLines={2} style={tw`shrink`}>
+              {name}
+            </Typography>
+            {entry.ageGroup === 'adult' && <Badge label={entry.isSelf ? 'Me' : 'Adult'} />}
+          </View>
+          <Typography variant="small" tone="secondary">
+            {level}
+          </Typography>
+          <Typography variant="caption" tone="secondary">
+            {lastDate}
+          </Typography>
+        </View>
+        {ringSession && <AccuracyRing session={ringSession} size="small" />}
+      </PressableSurface>
+      {action}
+    </Card>
+  );
+}
+
+export function QuickStartButton({ entry }: { entry: CaseloadEntry }) {
+  const label = entry.isSelf ? 'Start my practice' : `Start a session with ${entry.name}`;
+  return <IconButton icon="play" label={label} variant="success" onPress={useQuickStart(entry)} />;
+}
