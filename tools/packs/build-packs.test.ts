@@ -1,4 +1,13 @@
-import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
@@ -9,7 +18,7 @@ import sharp from 'sharp';
 
 import { assertMediaPresent, parseManifest, parseStimuli } from '@/domain/pack-validation';
 
-import { CONTENT_DIRECTORY } from '../content/paths';
+import { CACHE_DIRECTORY, CONTENT_DIRECTORY } from '../content/paths';
 import { buildPacks } from './build-packs';
 import { computeSha256, hashPath, listFiles } from './files';
 
@@ -26,7 +35,7 @@ async function buildPack() {
     moduleIds: ['R'],
     contentDirectory,
     outputDirectory,
-    cacheDirectory: path.join(rootDirectory, 'cache'),
+    cacheDirectory: rootDirectory,
     progressStream: new PassThrough().on('data', (chunk) => (progressOutput += chunk)),
   });
   return result;
@@ -64,18 +73,20 @@ beforeAll(async () => {
       recursive: true,
     });
   }
+  // Sharing the project's picture cache renders each picture once for this test and the real build.
+  const pictureCacheDirectory = path.join(CACHE_DIRECTORY, 'pictures');
+  mkdirSync(pictureCacheDirectory, { recursive: true });
+  symlinkSync(pictureCacheDirectory, path.join(rootDirectory, 'pictures'), 'junction');
   await buildPack();
   originalPack = readPack();
 }, 300_000);
 
 afterEach(() => {
-  const originalPaths = listFiles(CONTENT_DIRECTORY);
   for (const relativePath of editedPaths) {
     const filePath = path.join(contentDirectory, relativePath);
     rmSync(filePath, { force: true });
-    if (originalPaths.includes(relativePath)) {
-      cpSync(path.join(CONTENT_DIRECTORY, relativePath), filePath);
-    }
+    const originalPath = path.join(CONTENT_DIRECTORY, relativePath);
+    if (existsSync(originalPath)) cpSync(originalPath, filePath);
   }
   editedPaths.clear();
 });
