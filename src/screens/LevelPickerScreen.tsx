@@ -28,7 +28,7 @@ export function LevelPickerScreen({ route, navigation }: StackScreenProps<'Level
     if (activeStepId && isStepAfter(selectedStepId, activeStepId)) {
       const isConfirmed = await requestConfirmation({
         title: `Go ahead to ${STEPS[selectedStepId].label}?`,
-        message: `${STEPS[activeStepId].label} is the recommended level. Sessions count at any level, and mastering a later one skips those before it.`,
+        message: `${STEPS[activeStepId].label} is the recommended level. Mastering a later one skips the levels before it.`,
         confirmLabel: 'Go ahead',
       });
       if (!isConfirmed) return;

@@ -24,16 +24,23 @@ export function HistoryOverview({ student, moduleId, sessions }: HistoryOverview
   const stepId =
     stepIds.find((id) => id === chosenStepId) ?? latestScoredSession?.stepId ?? 'bombard';
   const stepSessions = sessions.filter((session) => session.stepId === stepId);
+  const exportButtons = <ExportButtons student={student} moduleId={moduleId} />;
   return (
     <>
       <StepChips stepIds={stepIds} value={stepId} onChange={setChosenStepId} />
       {stepId === 'bombard' ? (
-        <ListeningTotals sessions={stepSessions} />
+        <>
+          <ListeningTotals sessions={stepSessions} />
+          {exportButtons}
+        </>
       ) : (
         // The key returns the chart to its latest page when a session is added or deleted.
-        <StepTrend key={`${stepId}/${stepSessions.length}`} sessions={stepSessions} />
+        <StepTrend
+          key={`${stepId}/${stepSessions.length}`}
+          sessions={stepSessions}
+          actions={exportButtons}
+        />
       )}
-      <ExportButtons student={student} moduleId={moduleId} />
       <SessionTableHeader />
     </>
   );

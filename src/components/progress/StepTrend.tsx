@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -57,7 +57,7 @@ export function ListeningTotals({ sessions }: { sessions: SavedSession[] }) {
 }
 
 /** The chart and vowel contexts of one scored step. `sessions` is oldest first. */
-export function StepTrend({ sessions }: { sessions: SavedSession[] }) {
+export function StepTrend({ sessions, actions }: { sessions: SavedSession[]; actions: ReactNode }) {
   const { tw } = useTheme();
   const nowMs = useCurrentHour();
   const thresholdPercent = useSetting('masteryThreshold');
@@ -117,6 +117,7 @@ export function StepTrend({ sessions }: { sessions: SavedSession[] }) {
           </View>
         )}
       </Card>
+      {actions}
       <VowelAccuracyCard contexts={vowelContexts} />
     </>
   );

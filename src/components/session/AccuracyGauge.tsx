@@ -46,7 +46,7 @@ export function AccuracyGauge({ fraction, tone, figure, caption }: AccuracyGauge
         <Typography
           variant="figure"
           maxFontSizeMultiplier={1}
-          style={figure.length > 4 && tw`text-[42px]`}
+          style={figure.length > 3 && tw`text-[38px] leading-[50px]`}
         >
           {figure}
         </Typography>

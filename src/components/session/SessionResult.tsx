@@ -59,7 +59,7 @@ export function SessionResult({
             accessible
             role="img"
             aria-label={`${label}: ${result[`${score}Count`]}`}
-            style={tw`grow items-center gap-0 px-1.5 py-2.5`}
+            style={tw`min-w-[28%] grow items-center gap-0 px-1.5 py-2.5`}
           >
             <Typography variant="title" tone={SCORE_STYLES[score].tone}>
               {result[`${score}Count`]}

@@ -59,6 +59,12 @@ export function RecentSessions({ sessions }: { sessions: SavedSession[] }) {
               </PressableSurface>
             );
           })}
+          {Array.from({ length: Math.max(0, SESSION_COUNT - sessions.length) }, (_, index) => (
+            <View
+              key={index}
+              style={tw`min-w-[30%] grow rounded-2xl border border-dashed border-line`}
+            />
+          ))}
         </View>
       )}
     </View>

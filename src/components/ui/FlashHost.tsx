@@ -12,12 +12,18 @@ function FlashContent({ message }: MessageComponentProps) {
   const { tw } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[tw`${COLUMN_CLASSES}`, { paddingTop: top + 8 }]}>
+    <View style={[tw`${COLUMN_CLASSES} items-center`, { paddingTop: top + 8 }]}>
       <Notice variant={message.type === 'danger' ? 'error' : 'success'} text={message.message} />
     </View>
   );
 }
 
+/** Lets touches through, so that a message never blocks the Back or Pause button under it. */
 export function FlashHost() {
-  return <FlashMessage position="top" MessageComponent={FlashContent} />;
+  const { tw } = useTheme();
+  return (
+    <View pointerEvents="none" style={tw`absolute inset-0`}>
+      <FlashMessage position="top" hideOnPress={false} MessageComponent={FlashContent} />
+    </View>
+  );
 }

@@ -15,9 +15,9 @@ export function Notice({ variant, text }: { variant: keyof typeof ICONS; text: s
   const { tw } = useTheme();
   useAnnouncement(text);
   return (
-    <Card variant={variant} style={tw`flex-row gap-2 px-3 py-2.5`}>
+    <Card variant={variant} style={tw`max-w-full flex-row gap-2 px-3 py-2.5`}>
       <Icon name={ICONS[variant]} size={20} tone={variant} />
-      <Typography variant="small" tone={variant} style={tw`flex-1`}>
+      <Typography variant="small" tone={variant} style={tw`shrink`}>
         {text}
       </Typography>
     </Card>

@@ -54,7 +54,7 @@ export function TextField({
             inputProps.multiline ? 'min-h-28' : 'min-h-13',
             errorMessage ? 'border-error' : borderClass,
           ),
-          { outlineColor: colors.primary },
+          { outlineColor: errorMessage ? colors.error : colors.primary },
         ]}
       />
       {errorMessage !== undefined && (
