@@ -40,7 +40,14 @@ export async function seedData(
   if (!firstModuleId) return;
 
   const services = await openServices(platform);
+  // For this connection only: a journal file makes each of the many transactions slow in a browser.
+  await services.database.run('PRAGMA journal_mode = MEMORY');
+  await services.database.run('PRAGMA synchronous = OFF');
   await installMissingPacks(services, moduleIds, showStatus);
+  await services.settingsStore.updateState((settings) => ({
+    ...settings,
+    activeModuleId: settings.activeModuleId ?? firstModuleId,
+  }));
   showStatus('Adding sample students…');
   for (const sample of samples) {
     const conflictingRows = await services.database.getAll(
