@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 86_400_000;
 
 export interface SessionStart {
   startedAt: number;

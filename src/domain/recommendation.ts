@@ -70,9 +70,13 @@ function describeLastTwoSessions(history: AdvancementEvent[], session: SessionEv
     .join(', then ');
 }
 
-function describeMastery(history: AdvancementEvent[], session: SessionEvent): string {
+function describeMastery(
+  history: AdvancementEvent[],
+  session: SessionEvent,
+  outcome: 'move on' | 'master this level',
+): string {
   if (session.stepId === 'bombard') {
-    return `${describeScore(session)}, and it takes ${MIN_QUALIFYING_TRIALS} to move on.`;
+    return `${describeScore(session)}, and it takes ${MIN_QUALIFYING_TRIALS} to ${outcome}.`;
   }
   return `That’s two sessions in a row at the goal: ${describeLastTwoSessions(history, session)}.`;
 }
@@ -107,7 +111,7 @@ export function adviseOnSession(
   };
 
   if (recommendation === 'advance') {
-    const reason = describeMastery(history, session);
+    const reason = describeMastery(history, session, 'move on');
     return activeStepId === null
       ? { ...advice, title: 'Program complete', reason: `${reason} ${CONVERSATION_ADVICE}` }
       : { ...advice, title: `Advance to ${STEPS[activeStepId].label}`, reason };
@@ -129,7 +133,7 @@ export function adviseOnSession(
     return {
       ...advice,
       title: `${STEPS[stepId].label} mastered`,
-      reason: describeMastery(history, session),
+      reason: describeMastery(history, session, 'master this level'),
     };
   }
   // Work toward mastery of a later step continues there, although the active step is earlier.

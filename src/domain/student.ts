@@ -23,8 +23,14 @@ export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
 
+/** Invisible direction marks, which surround a name that is pasted from a contact card. */
+const DIRECTION_MARK_PATTERN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+
 function normalizeName(name: string): string {
-  return name.replace(/[\s\u200B]+/g, ' ').trim();
+  return name
+    .replace(DIRECTION_MARK_PATTERN, '')
+    .replace(/[\s\u200B]+/g, ' ')
+    .trim();
 }
 
 export const studentInputSchema = z.object({
@@ -57,6 +63,8 @@ const SEARCH_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
+  ς: 'σ',
+  ʻ: "'",
   '’': "'",
   '‘': "'",
 };
@@ -70,9 +78,9 @@ export function toSearchName(name: string): string {
     .replace(/[^ -~]/g, (character) => SEARCH_REPLACEMENTS[character] ?? character);
 }
 
-/** Drops a trailing initial: "Ava T." is "Ava" in a sentence. */
+/** Drops a trailing initial: "Ava T." is "Ava" in a sentence, while "J. T." and "Mr. T." stay whole. */
 export function getShortName(name: string): string {
-  return name.replace(/ \S\.?$/, '');
+  return name.replace(/([^.]) [^\s\d]\.$/, '$1');
 }
 
 export function getInitials(name: string): string {

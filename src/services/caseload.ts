@@ -1,7 +1,5 @@
-import { startOfDay } from 'date-fns/startOfDay';
-
 import type { ScoreCounts } from '@/domain/accuracy';
-import type { SessionStart } from '@/domain/dates';
+import { getLocalDateTime, MS_PER_DAY, type SessionStart } from '@/domain/dates';
 import { getStepId, type Level, type Position, type StepId } from '@/domain/steps';
 import type { Student } from '@/domain/student';
 
@@ -56,12 +54,20 @@ export interface DailyTotals {
   attemptedCount: number;
 }
 
+/** Counts each session on its own local date, as the lists and exports show it. */
 export async function getTodayTotals({ database, clock }: Services): Promise<DailyTotals> {
+  const nowMs = clock.getEpochMs();
+  const { isoDate } = getLocalDateTime({
+    startedAt: nowMs,
+    utcOffsetMinutes: clock.getUtcOffsetMinutes(),
+  });
+  // The bound on startedAt only lets SQLite use its index; it covers every pair of UTC offsets.
   const [totals] = await database.getAll<DailyTotals>(
     `SELECT count(*) AS sessionCount,
        total(correctCount + incorrectCount + approxCount) AS attemptedCount
-     FROM Session WHERE startedAt BETWEEN ? AND ?`,
-    [startOfDay(clock.getEpochMs()).getTime(), clock.getEpochMs()],
+     FROM Session
+     WHERE startedAt > ? AND date(startedAt / 1000 + utcOffsetMinutes * 60, 'unixepoch') = ?`,
+    [nowMs - 3 * MS_PER_DAY, isoDate],
   );
   return totals ?? { sessionCount: 0, attemptedCount: 0 };
 }

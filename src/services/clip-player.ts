@@ -55,16 +55,23 @@ export function createClipPlayer(services: Services): ClipPlayer {
     }
   }
 
-  async function playClips(clips: Clip[]): Promise<SequenceResult> {
-    stop();
-    currentSequence = new AbortController();
-    const { signal } = currentSequence;
+  async function playSequence(clips: Clip[], signal: AbortSignal): Promise<SequenceResult> {
     for (const clip of clips) {
       const result = await playClip(clip, signal);
       if (signal.aborted) return 'stopped';
       if (result !== 'finished') return result;
     }
     return 'finished';
+  }
+
+  async function playClips(clips: Clip[]): Promise<SequenceResult> {
+    stop();
+    const sequence = new AbortController();
+    currentSequence = sequence;
+    const result = await playSequence(clips, sequence.signal);
+    // All players share one adapter, so a later `stop` must not cut off another player's clip.
+    if (currentSequence === sequence) currentSequence = null;
+    return result;
   }
 
   return { playClips, stop };

@@ -1,15 +1,22 @@
-import { sessionSnapshotSchema, type SessionSnapshot } from '@/domain/session';
+import { isAnswered, sessionSnapshotSchema, type SessionSnapshot } from '@/domain/session';
 
+import type { SqlExecutor } from './database/database';
 import { logError } from './error-log';
 import type { Services } from './services';
 
-/** Quick practice has no student and writes no draft. */
+export function deleteDraft(executor: SqlExecutor, sessionId: string): Promise<void> {
+  return executor.run('DELETE FROM Draft WHERE sessionId = ?', [sessionId]);
+}
+
+/** Quick practice, a session without responses and a saved session have no draft. */
 export async function writeDraft({ database }: Services, snapshot: SessionSnapshot): Promise<void> {
   const { id, student } = snapshot.plan;
   if (student === null) return;
+  if (!snapshot.trials.some(isAnswered)) return deleteDraft(database, id);
   await database.run(
-    'INSERT OR REPLACE INTO Draft (sessionId, studentId, stateJson) VALUES (?, ?, ?)',
-    [id, student.id, JSON.stringify(snapshot)],
+    `INSERT OR REPLACE INTO Draft (sessionId, studentId, stateJson)
+     SELECT ?, ?, ? WHERE NOT EXISTS (SELECT 1 FROM Session WHERE id = ?)`,
+    [id, student.id, JSON.stringify(snapshot), id],
   );
 }
 

@@ -1,3 +1,4 @@
+import type { SqlExecutor } from './database/database';
 import type { Services } from './services';
 
 export const MAX_ERROR_LOG_ENTRIES = 500;
@@ -16,6 +17,24 @@ export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+/** A run of letters in any script: everything except spaces, quotes, digits and ASCII symbols. */
+const WORD_PATTERN = /[^\s!-@[-`{-~“”‘’]+/g;
+
+/** Any error can quote a name, for example a crash that prints a screen's parameters. */
+async function redactStudentNames(executor: SqlExecutor, message: string): Promise<string> {
+  const students = await executor.getAll<{ name: string }>('SELECT name FROM Student');
+  const nameWords = new Set(
+    students
+      .flatMap(({ name }) => name.match(WORD_PATTERN) ?? [])
+      // An initial identifies nobody, and R, S and L are module ids.
+      .filter((word) => !/^[a-z]$/i.test(word)),
+  );
+  // Export file names contain lower-case student names, and native file errors quote the path.
+  return message
+    .replace(/exports\/.*/g, 'exports/…')
+    .replace(WORD_PATTERN, (word) => (nameWords.has(word) ? '…' : word));
+}
+
 /** Never rejects: the caller is handling a failure already, often that of the database itself. */
 export async function logError(
   { database, clock }: Pick<Services, 'database' | 'clock'>,
@@ -23,10 +42,9 @@ export async function logError(
   error: unknown,
   stimulusId: string | null = null,
 ): Promise<void> {
-  // Export file names contain student names, and native file errors quote the path.
-  const message = getErrorMessage(error).replace(/exports\/.*/g, 'exports/…');
   await database
     .runTransaction(async (connection) => {
+      const message = await redactStudentNames(connection, getErrorMessage(error));
       await connection.run(
         'INSERT INTO ErrorLogEntry (createdAt, category, message, stimulusId) VALUES (?, ?, ?, ?)',
         [clock.getEpochMs(), category, message, stimulusId],

@@ -22,10 +22,11 @@ export function getRecordingUri({ files }: Services, filePath: string): string {
 export async function deleteOrphanRecordings(services: Services): Promise<void> {
   const fileNames = await services.files.listDirectory(RECORDINGS_DIRECTORY);
   if (fileNames.length === 0) return;
+  // Drafts first: a Save between the two reads moves its takes from a draft to Recording rows.
+  const draftTakes = (await listDrafts(services)).flatMap(listTakes);
   const rows = await services.database.getAll<{ filePath: string }>(
     'SELECT filePath FROM Recording',
   );
-  const draftTakes = (await listDrafts(services)).flatMap(listTakes);
   const referencedPaths = new Set([...rows, ...draftTakes].map(({ filePath }) => filePath));
   for (const fileName of fileNames) {
     if (!referencedPaths.has(`recordings/${fileName}`)) {

@@ -51,7 +51,7 @@ export async function listSessionsSince(
   startMs: number,
 ): Promise<SavedSession[]> {
   const rows = await database.getAll<SessionRow>(
-    `SELECT ${SESSION_COLUMNS} FROM Session WHERE studentId = ? AND startedAt >= ?`,
+    `SELECT ${SESSION_COLUMNS} FROM Session WHERE studentId = ? AND startedAt >= ? ORDER BY sequence`,
     [studentId, startMs],
   );
   return rows.map(toSavedSession);
@@ -61,6 +61,7 @@ export async function getVowelAccuracy(
   { database }: Services,
   sessionIds: string[],
 ): Promise<VowelAccuracy[]> {
+  // With min() in the result, SQLite takes targetWord from the row that has that minimum.
   const contexts = await database.getAll<VowelAccuracy>(
     `SELECT contextVowel, targetWord AS exampleWord, min(trialIndex),
        sum(score = 'correct') AS correctCount, count(*) AS attemptedCount

@@ -11,6 +11,7 @@ import { STEPS, type StepId } from '@/domain/steps';
 import { getResumeIndex, setResumeIndex } from '@/store/resume-store';
 
 import { insertRows, type SqlExecutor } from './database/database';
+import { deleteDraft } from './drafts';
 import { logError } from './error-log';
 import {
   getNextSequence,
@@ -107,14 +108,16 @@ export async function saveSession(
 
   const key: HistoryKey = { studentId: plan.student.id, moduleId: plan.moduleId };
   const nowMs = services.clock.getEpochMs();
-  await services.database.runTransaction(async (connection) => {
-    await connection.run('DELETE FROM Draft WHERE sessionId = ?', [plan.id]);
+  const isInserted = await services.database.runTransaction(async (connection) => {
+    await deleteDraft(connection, plan.id);
     const existingRows = await connection.getAll('SELECT 1 FROM Session WHERE id = ?', [plan.id]);
-    if (existingRows.length > 0) return;
+    if (existingRows.length > 0) return false;
     await insertSession(services, connection, snapshot, key.studentId);
     if (stepBackStepId !== null) await insertLevelChange(connection, key, stepBackStepId, nowMs);
     await refreshLevelStatus(connection, key, nowMs);
+    return true;
   });
+  if (!isInserted) return;
 
   // The session is committed, so a failure from here on must not read as a failed Save.
   const resumeIndex = getStimulusIndex(plan, trials.length);
@@ -125,7 +128,7 @@ export async function saveSession(
 }
 
 export async function discardSession(services: Services, sessionId: string): Promise<void> {
-  await services.database.run('DELETE FROM Draft WHERE sessionId = ?', [sessionId]);
+  await deleteDraft(services.database, sessionId);
   await cleanUpRecordings(services);
 }
 
