@@ -2,7 +2,7 @@ import { countAttempts, countResponses, formatAccuracy, type ScoreCounts } from 
 import { AUDIENCE_PROFILES, type Audience } from './audience';
 import { STEPS, type Level, type StepId } from './steps';
 import { getShortName } from './student';
-import { formatCount } from './text';
+import { formatCount, formatTries } from './text';
 
 export interface Learner {
   /** Null for Quick practice. */
@@ -43,6 +43,10 @@ export function formatSessionHeadline(
   if (reference === null) return `${items} ${verb === 'heard' ? verb : 'practiced'}`;
   const isSecondPerson = AUDIENCE_PROFILES[learner.audience].wording === 'secondPerson';
   return `${isSecondPerson ? 'You' : reference} ${verb} ${items}`;
+}
+
+export function formatResponseCount(stepId: StepId, responseCount: number): string {
+  return stepId === 'bombard' ? formatCount(responseCount, 'word') : formatTries(responseCount);
 }
 
 /** "43/50", or "40 heard" for Bombardment. */

@@ -10,8 +10,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { countResponses } from '@/domain/accuracy';
 import { AUDIENCE_PROFILES } from '@/domain/audience';
 import { formatRelativeDate } from '@/domain/dates';
+import { restoreSessionState } from '@/domain/session-reducer';
+import { formatResponseCount } from '@/domain/session-wording';
 import { STEPS } from '@/domain/steps';
-import { formatTries } from '@/domain/text';
 import { useCurrentHour } from '@/hooks/useCurrentHour';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useInstalledPack } from '@/hooks/usePacks';
@@ -23,7 +24,8 @@ export function DraftRecoveryScreen({ route, navigation }: StackScreenProps<'Dra
   const { plan } = snapshot;
   const { moduleId, audience } = plan;
   const completion = useSessionCompletion(snapshot);
-  const canContinue = useInstalledPack(moduleId) !== undefined;
+  const canContinue =
+    useInstalledPack(moduleId) !== undefined && restoreSessionState(snapshot).phase !== 'ended';
   const [isContinuing, setIsContinuing] = useState(false);
   const date = formatRelativeDate(plan, useCurrentHour());
   useLeaveGuard({
@@ -61,7 +63,7 @@ export function DraftRecoveryScreen({ route, navigation }: StackScreenProps<'Dra
       <ScreenScroll>
         <Notice
           variant="success"
-          text={`The app closed before this session was saved. ${formatTries(countResponses(completion.counts))} recovered.`}
+          text={`The app closed before this session was saved. ${formatResponseCount(plan.stepId, countResponses(completion.counts))} recovered.`}
         />
         {completion.canSave && <SessionResult result={completion.counts} />}
         <AdviceCard completion={completion} hasRewards={AUDIENCE_PROFILES[audience].hasRewards} />

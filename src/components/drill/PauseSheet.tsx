@@ -6,7 +6,7 @@ import { Typography } from '@/components/ui/Typography';
 import { formatDuration } from '@/domain/dates';
 import { isAnswered } from '@/domain/session';
 import { getRemainingMs } from '@/domain/session-reducer';
-import { formatCount, formatTries } from '@/domain/text';
+import { formatResponseCount } from '@/domain/session-wording';
 import type { DrillSession } from '@/hooks/drill/useDrillSession';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,8 +16,7 @@ export function PauseSheet({ session }: { session: DrillSession }) {
   const { clock } = useServices();
   const { state, plan } = session;
   const responseCount = state.trials.filter(isAnswered).length;
-  const total =
-    plan.stepId === 'bombard' ? formatCount(responseCount, 'word') : formatTries(responseCount);
+  const total = formatResponseCount(plan.stepId, responseCount);
   const remainingTime = formatDuration(
     Math.ceil(getRemainingMs(state, clock.getMonotonicMs()) / 1000) * 1000,
   );

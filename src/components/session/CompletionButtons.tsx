@@ -29,7 +29,7 @@ export function CompletionButtons({ completion, isMainAction = true }: Completio
       )}
       <Button
         label="Discard"
-        variant={canSave ? 'plain' : mainVariant}
+        variant={canSave ? 'plain' : 'outline'}
         size={canSave ? 'small' : 'large'}
         isDisabled={isBusy}
         onPress={() => void completion.discard()}

@@ -140,7 +140,7 @@ export function buildSummaryPage({ isSelf }: PageContext): InfoPage {
 
 export function buildDraftRecoveryPage({ isSelf }: PageContext): InfoPage {
   return {
-    title: 'Unfinished session',
+    title: 'Unsaved session',
     intro: `The app closed before ${isSelf ? 'your' : 'a'} session was saved. The tries so far were kept.`,
     steps: [
       'Tap Continue to go on from where it stopped.',
