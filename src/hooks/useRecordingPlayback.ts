@@ -6,6 +6,10 @@ import { getRecordingUri } from '@/services/recordings';
 import { useClipPlayer } from './useClipPlayer';
 import { useServices } from './useServices';
 
+export function reportUnplayableRecording(): void {
+  flashError('That recording can’t be played.');
+}
+
 /** Plays kept recordings, one at a time. */
 export function useRecordingPlayback() {
   const services = useServices();
@@ -19,7 +23,7 @@ export function useRecordingPlayback() {
       { uri: getRecordingUri(services, recordingPath), volume: 1 },
     ]);
     setPlayingPath((path) => (path === recordingPath ? null : path));
-    if (result === 'failed') flashError('That recording can’t be played.');
+    if (result === 'failed') reportUnplayableRecording();
   }
 
   return {

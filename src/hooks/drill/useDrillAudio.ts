@@ -11,6 +11,7 @@ import type { DrillSession } from './useDrillSession';
 export interface CuedClip extends Clip {
   /** Shown on the card while the clip and the silence before it last. */
   cueText?: string;
+  onFailure?: () => void;
 }
 
 export function useDrillAudio(session: DrillSession) {
@@ -36,7 +37,10 @@ export function useDrillAudio(session: DrillSession) {
     );
     // A newer sequence may have set its own cue already.
     if (progress.cue) setCue((currentCue) => (currentCue === progress.cue ? null : currentCue));
-    if (result === 'failed') setFailedStimulusId(progress.clip?.stimulusId ?? null);
+    const stimulusId = progress.clip?.stimulusId;
+    if (stimulusId !== undefined && result === 'failed') setFailedStimulusId(stimulusId);
+    if (stimulusId !== undefined && result === 'finished') setFailedStimulusId(null);
+    if (result === 'failed') progress.clip?.onFailure?.();
     if (result === 'interrupted') session.pauseSession();
     return result;
   }

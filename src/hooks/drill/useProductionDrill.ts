@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Score } from '@/domain/accuracy';
 import { getRecordingUri } from '@/services/recordings';
 
+import { reportUnplayableRecording } from '../useRecordingPlayback';
 import { useServices } from '../useServices';
 import { useSetting } from '../useSettings';
 import { useAutoAdvance } from './useAutoAdvance';
@@ -31,7 +32,8 @@ export function useProductionDrill(session: DrillSession) {
 
   function getTakeClips(): CuedClip[] {
     if (state.currentTake === null) return [];
-    return [{ uri: getRecordingUri(services, state.currentTake.filePath), volume: 1 }];
+    const uri = getRecordingUri(services, state.currentTake.filePath);
+    return [{ uri, volume: 1, onFailure: reportUnplayableRecording }];
   }
 
   function compareTake(): void {
