@@ -1,4 +1,4 @@
-import { dictionary } from 'cmu-pronouncing-dictionary';
+import { createRequire } from 'node:module';
 
 import { checkPhonemeSymbols } from './phonemes';
 import { type ContentProblem, createProblem, findRepeatedRows } from './problem';
@@ -21,7 +21,18 @@ export interface SpokenWord {
   phonemes: string[];
 }
 
+let dictionaryModule: typeof import('cmu-pronouncing-dictionary') | undefined;
+
+/** Loading takes half a second, which a build with nothing to do should not spend. */
+function loadDictionary(): Record<string, string> {
+  dictionaryModule ??= createRequire(__filename)(
+    'cmu-pronouncing-dictionary',
+  ) as typeof import('cmu-pronouncing-dictionary');
+  return dictionaryModule.dictionary;
+}
+
 export function createLexicon(overrides = new Map<string, string[]>()): Lexicon {
+  const dictionary = loadDictionary();
   return {
     getPhonemes(word) {
       const key = word.toLowerCase();
