@@ -123,7 +123,15 @@ export function HomeScreen() {
   const content = splitEntries(caseloadQuery.data ?? []);
   return (
     <QuickStartProvider>
-      <Screen header={<HomeHeader {...content} />}>
+      <Screen
+        header={
+          caseloadQuery.isSuccess ? (
+            <HomeHeader {...content} />
+          ) : (
+            <ScreenHeader variant="tab" title="Home" info={{ pageId: 'home' }} />
+          )
+        }
+      >
         <ScreenList
           data={content.caseload}
           initialNumToRender={6}

@@ -16,6 +16,8 @@ export interface CardSurfaceProps {
   audio: DrillAudio;
   topicLabel: string | null;
   counterLabel: string;
+  /** Takes the place of both labels. */
+  warningLabel?: string;
 }
 
 const NO_AUDIO_TEXT = 'No audio for this one';
@@ -25,19 +27,20 @@ export function CardSurface({
   audio,
   topicLabel,
   counterLabel,
+  warningLabel = audio.hasModelFailed ? NO_AUDIO_TEXT : undefined,
   children,
 }: CardSurfaceProps & { children: ReactNode }) {
   const { tw, colors, moduleColors } = useTheme();
   const isPictureCard = session.profile.card === 'picture';
   const badgeVariant = isPictureCard ? 'onCard' : 'muted';
-  useAnnouncement(audio.hasModelFailed ? NO_AUDIO_TEXT : null);
+  useAnnouncement(warningLabel ?? null);
 
   return (
     <LinearGradient
       colors={
         isPictureCard
           ? moduleColors[session.plan.moduleId].cardGradient
-          : [colors.card, colors.card]
+          : [colors.panel, colors.panel]
       }
       style={tw.style(
         'flex-1 overflow-hidden rounded-[28px] p-3.5',
@@ -45,14 +48,16 @@ export function CardSurface({
       )}
     >
       <View style={tw`flex-row items-center justify-between gap-2`}>
-        <View>
-          {audio.hasModelFailed ? (
-            <Badge label={NO_AUDIO_TEXT} icon="volume-mute" variant="warning" />
-          ) : (
-            topicLabel !== null && <Badge label={topicLabel} variant={badgeVariant} />
-          )}
-        </View>
-        <Badge label={counterLabel} variant={badgeVariant} />
+        {warningLabel === undefined ? (
+          <>
+            <View>
+              {topicLabel !== null && <Badge label={topicLabel} variant={badgeVariant} />}
+            </View>
+            <Badge label={counterLabel} variant={badgeVariant} />
+          </>
+        ) : (
+          <Badge label={warningLabel} icon="alert-circle-outline" variant="warning" />
+        )}
       </View>
       <ScaleTransition
         transitionKey={session.trialIndex}
@@ -66,9 +71,9 @@ export function CardSurface({
         <ScaleTransition
           transitionKey={audio.cueText}
           initialScale={0.9}
-          style={tw`absolute inset-x-2 top-2 min-h-10 justify-center rounded-[20px] bg-primary`}
+          style={tw`absolute inset-x-2 top-2 min-h-9 justify-center rounded-[20px] bg-ink`}
         >
-          <Typography variant="cardTitle" tone="on-primary" isCentered>
+          <Typography variant="cardTitle" tone="page" isCentered>
             {audio.cueText}
           </Typography>
         </ScaleTransition>

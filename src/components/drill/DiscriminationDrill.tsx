@@ -38,6 +38,8 @@ export function DiscriminationDrill({ session }: { session: DrillSession }) {
   const { hasRewards } = session.profile;
   const answeredCount = countAttempts(countScores(session.state.trials));
   const feedback = drill.outcome === null ? undefined : FEEDBACK[drill.outcome];
+  const isAnswered = drill.outcome === 'correct' || drill.outcome === 'incorrect';
+  const revealedKey = isAnswered ? !session.stimulus.isErrorVariant : null;
   useAnnouncement(feedback?.text ?? null);
 
   return (
@@ -72,7 +74,13 @@ export function DiscriminationDrill({ session }: { session: DrillSession }) {
             aria-label={label}
             disabled={!drill.canAnswer}
             onPress={() => drill.submitAnswer(isJudgedCorrect)}
-            style={tw`flex-1 items-center justify-center gap-1.5 rounded-[20px] border-2 border-line bg-card ${isCompact ? 'h-24' : 'h-32'}`}
+            style={tw.style(
+              'flex-1 items-center justify-center gap-1.5 rounded-[20px] border-2',
+              isCompact ? 'h-24' : 'h-32',
+              isJudgedCorrect === revealedKey
+                ? 'border-primary bg-success-fill opacity-100'
+                : 'border-line bg-card',
+            )}
           >
             {hasRewards ? (
               <Picture source={picture} size={isCompact ? 40 : 52} />

@@ -41,7 +41,11 @@ export function IsolationCard(surfaceProps: CardSurfaceProps) {
             <MouthDiagram shapeId={variant.shapeId} />
           </View>
         </View>
-        {!isCompact && (
+        {isCompact ? (
+          <Typography variant="caption" isCentered maxFontSizeMultiplier={1} style={tw`pt-1`}>
+            {variant.tips[0]}
+          </Typography>
+        ) : (
           <View style={tw`gap-1 self-center`}>
             {variant.tips.map((tip) => (
               <View key={tip} style={tw`flex-row gap-1.5`}>

@@ -1,8 +1,8 @@
-import { Notice } from '@/components/ui/Notice';
 import { PLACEMENTS } from '@/constants/placement';
 import { countAttempts, countScores } from '@/domain/accuracy';
 import { getStimulusIndex } from '@/domain/session';
 import { VOWEL_CONTEXT_LABELS } from '@/domain/vowel-contexts';
+import { useDrillLayout } from '@/hooks/drill/useDrillLayout';
 import type { DrillSession } from '@/hooks/drill/useDrillSession';
 import { useProductionDrill } from '@/hooks/drill/useProductionDrill';
 
@@ -20,20 +20,26 @@ export function ProductionDrill({ session }: { session: DrillSession }) {
   const { plan, profile, state, stimulus, trialIndex } = session;
   const { audio, recorder } = drill;
   const counts = countScores(state.trials);
+  const isIsolation = plan.stepId === 'isolation';
+  // On a short screen the mouth diagram needs the height of the reward row.
+  const hasRewardSpace = !useDrillLayout().isCompact || !isIsolation;
+  const cardProps = {
+    session,
+    audio,
+    warningLabel: recorder.hasFailed ? 'That didn’t record. Try again.' : undefined,
+  };
 
   return (
     <>
-      {plan.stepId === 'isolation' ? (
+      {isIsolation ? (
         <IsolationCard
-          session={session}
-          audio={audio}
+          {...cardProps}
           topicLabel="Just the sound"
           counterLabel={`Try ${trialIndex + 1}`}
         />
       ) : (
         <StimulusCard
-          session={session}
-          audio={audio}
+          {...cardProps}
           topicLabel={
             stimulus.contextVowel && `“${VOWEL_CONTEXT_LABELS[stimulus.contextVowel]}” words`
           }
@@ -41,8 +47,7 @@ export function ProductionDrill({ session }: { session: DrillSession }) {
           placementCue={PLACEMENTS[plan.moduleId].cue}
         />
       )}
-      {profile.hasRewards && <RewardRow attemptedCount={countAttempts(counts)} />}
-      {recorder.hasFailed && <Notice variant="warning" text="That didn’t record. Try again." />}
+      {profile.hasRewards && hasRewardSpace && <RewardRow attemptedCount={countAttempts(counts)} />}
       {recorder.isDenied ? (
         <MicrophoneTip />
       ) : (

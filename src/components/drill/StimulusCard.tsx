@@ -42,12 +42,14 @@ function PictureCardContent({ session: { pack, stimulus } }: CardContentProps) {
 function TextCardContent({ session: { pack, stimulus }, placementCue }: CardContentProps) {
   const { tw } = useTheme();
   const { isCompact, isTablet } = useDrillLayout();
+  const isSingleWord = !stimulus.text.includes(' ');
   return (
     <View
       style={tw.style(
         'flex-1 justify-center',
         isCompact ? 'gap-1 px-1.5' : 'gap-4 px-2.5 py-2',
         isTablet && 'gap-6 px-10',
+        isSingleWord && 'items-center',
       )}
     >
       <View style={tw`shrink flex-row ${isTablet ? 'h-48' : 'h-28'} ${isCompact ? 'mt-1.5' : ''}`}>
@@ -60,9 +62,13 @@ function TextCardContent({ session: { pack, stimulus }, placementCue }: CardCont
           />
         </PastelTile>
       </View>
-      <StimulusText stimulus={stimulus} isCentered={false} />
+      <StimulusText stimulus={stimulus} isCentered={isSingleWord} />
       {placementCue !== undefined && !isCompact && (
-        <Typography variant={isTablet ? 'body' : 'small'} tone="secondary">
+        <Typography
+          variant={isTablet ? 'body' : 'small'}
+          tone="secondary"
+          isCentered={isSingleWord}
+        >
           {placementCue}
         </Typography>
       )}

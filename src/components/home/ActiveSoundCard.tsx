@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Hero';
@@ -12,20 +12,21 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { SoundChip } from './SoundChip';
 
+const PICTURE_MIN_WIDTH = 350;
+
 export function ActiveSoundCard() {
   const { tw } = useTheme();
   const navigation = useAppNavigation();
   const moduleId = useActiveModuleId();
   const updateSettings = useUpdateSettings();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <HeroCard>
-      <View
-        style={tw`absolute -right-10 -top-12 h-52 w-52 rounded-full bg-hero-overlay opacity-40`}
-      />
       <View style={tw`flex-row items-center gap-2`}>
         <View style={tw`flex-1`}>
           <SoundChip
             label="Active sound"
+            moduleId={moduleId}
             onSelect={(activeModuleId) => updateSettings({ activeModuleId })}
           />
           <Typography
@@ -38,7 +39,9 @@ export function ActiveSoundCard() {
             Try it out. Nothing is saved.
           </Typography>
         </View>
-        <Picture source={MODULE_IMAGES[moduleId]} size={88} />
+        {width / fontScale >= PICTURE_MIN_WIDTH && (
+          <Picture source={MODULE_IMAGES[moduleId]} size={88} />
+        )}
       </View>
       <Button
         label="Quick practice"

@@ -42,7 +42,11 @@ export function OwnPracticeCard({ entry }: { entry: CaseloadEntry }) {
   return (
     <HeroCard>
       <View style={tw`gap-2.5`}>
-        <SoundChip label={`The ${activeModuleId} sound`} onSelect={moduleChange.mutate} />
+        <SoundChip
+          moduleId={activeModuleId}
+          label={`The ${activeModuleId} sound`}
+          onSelect={moduleChange.mutate}
+        />
         <PressableSurface
           aria-label={`My levels: ${formatActiveStep(activeStepId)}`}
           onPress={() => navigation.navigate('StudentDetail', { studentId })}

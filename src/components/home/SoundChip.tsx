@@ -9,14 +9,14 @@ import { LIMITED_TEXT_SCALE, Typography } from '@/components/ui/Typography';
 import { MODULE_IDS, type ModuleId } from '@/domain/steps';
 import { useTheme } from '@/hooks/useTheme';
 
-/** The label at the top of a hero card, which opens the choice of sound. */
-export function SoundChip({
-  label,
-  onSelect,
-}: {
+interface SoundChipProps {
   label: string;
+  moduleId: ModuleId;
   onSelect: (moduleId: ModuleId) => void;
-}) {
+}
+
+/** The label at the top of a hero card, which opens the choice of sound. */
+export function SoundChip({ label, moduleId: currentModuleId, onSelect }: SoundChipProps) {
   const { tw } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -51,6 +51,7 @@ export function SoundChip({
             {MODULE_IDS.map((moduleId) => (
               <ModuleCard
                 key={moduleId}
+                isCurrent={moduleId === currentModuleId}
                 moduleId={moduleId}
                 onSelect={() => selectModule(moduleId)}
               />

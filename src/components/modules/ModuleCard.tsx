@@ -40,11 +40,18 @@ interface ModuleCardProps {
   moduleId: ModuleId;
   /** Adds the size, Update and Remove to an installed module. */
   isManaged?: boolean;
+  /** Outlines the module that is in use. */
+  isCurrent?: boolean;
   /** Makes an installed module selectable. */
   onSelect?: () => void;
 }
 
-export function ModuleCard({ moduleId, isManaged = false, onSelect }: ModuleCardProps) {
+export function ModuleCard({
+  moduleId,
+  isManaged = false,
+  isCurrent = false,
+  onSelect,
+}: ModuleCardProps) {
   const { tw } = useTheme();
   const requestConfirmation = useConfirmation();
   const { status, startDownload, cancelDownload, removeModule } = useModuleDownload(moduleId);
@@ -68,12 +75,13 @@ export function ModuleCard({ moduleId, isManaged = false, onSelect }: ModuleCard
   const action = actions[status.type];
 
   return (
-    <Card>
+    <Card style={isCurrent && tw`border-primary`}>
       <Pressable
         accessible={action !== undefined}
         tabIndex={action ? 0 : -1}
         role={action && 'button'}
         aria-label={action?.label}
+        accessibilityHint={isCurrent ? 'In use' : undefined}
         onPress={action?.onPress}
         hitSlop={12}
         style={({ pressed }) =>

@@ -77,7 +77,7 @@ export function LevelCard({ history, learner, onChangeLevel }: LevelCardProps) {
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
         <View style={tw`shrink`}>
           <Typography variant="overline" tone="secondary">
-            {activeStepId === null ? 'Every level done' : 'Recommended level'}
+            {activeStepId === null ? 'Level' : 'Recommended level'}
           </Typography>
           <Typography variant="title" role="heading">
             {formatActiveStep(activeStepId)}

@@ -67,7 +67,7 @@ export function StudentFields({ control, studentId, onSubmit }: StudentFieldsPro
       {namesake && (
         <Notice
           variant="warning"
-          text={`You already have someone named ${namesake.name}${namesake.archived ? ' (archived)' : ''}. You can still save.`}
+          text={`You already have someone with this name${namesake.archived ? ' in the archive' : ''}. You can still save.`}
         />
       )}
       <Section title="Who is this?">

@@ -23,12 +23,13 @@ export function Badge({ label, variant = 'muted', icon }: BadgeProps) {
   const { tw } = useTheme();
   const { classes, tone } = VARIANTS[variant];
   return (
-    <View style={tw`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${classes}`}>
+    <View style={tw`shrink flex-row items-center gap-1 rounded-full px-2.5 py-1 ${classes}`}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Typography
         variant="captionStrong"
         tone={tone}
         isTabular
+        style={tw`shrink`}
         maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
       >
         {label}

@@ -4,7 +4,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 const VARIANT_CLASSES = {
   outlined: 'bg-card border-line',
-  cream: 'bg-cream border-line',
+  cream: 'bg-panel border-line',
   success: 'bg-success-fill border-success-line',
   warning: 'bg-warning-fill border-warning-line',
   error: 'bg-error-fill border-error-line',

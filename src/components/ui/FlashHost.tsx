@@ -6,6 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Notice } from './Notice';
 import { COLUMN_CLASSES } from './Screen';
+import { LIMITED_TEXT_SCALE, TextScaleLimitContext } from './Typography';
 
 /** `Notice` announces the text, which the library does not. */
 function FlashContent({ message }: MessageComponentProps) {
@@ -13,7 +14,9 @@ function FlashContent({ message }: MessageComponentProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[tw`${COLUMN_CLASSES} items-center`, { paddingTop: top + 8 }]}>
-      <Notice variant={message.type === 'danger' ? 'error' : 'success'} text={message.message} />
+      <TextScaleLimitContext value={LIMITED_TEXT_SCALE}>
+        <Notice variant={message.type === 'danger' ? 'error' : 'success'} text={message.message} />
+      </TextScaleLimitContext>
     </View>
   );
 }

@@ -23,7 +23,14 @@ function HeroGradient({ style, children }: { style: StyleProp<ViewStyle>; childr
 
 export function HeroCard({ children }: { children: ReactNode }) {
   const { tw } = useTheme();
-  return <HeroGradient style={tw`gap-4 rounded-3xl p-5`}>{children}</HeroGradient>;
+  return (
+    <HeroGradient style={tw`gap-4 rounded-3xl p-5`}>
+      <View
+        style={tw`absolute -right-10 -top-12 h-52 w-52 rounded-full bg-hero-overlay opacity-40`}
+      />
+      {children}
+    </HeroGradient>
+  );
 }
 
 /** The top of a screen. Pass `HeroStatusBar` as that screen's header. */

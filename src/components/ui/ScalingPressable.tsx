@@ -21,7 +21,7 @@ export function ScalingPressable({ style, ...pressableProps }: PressableSurfaceP
       {...pressableProps}
       onPressIn={() => animateScale(PRESSED_SCALE)}
       onPressOut={() => animateScale(1)}
-      style={[style, { opacity: pressableProps.disabled ? DISABLED_OPACITY : 1 }, scaleStyle]}
+      style={[{ opacity: pressableProps.disabled ? DISABLED_OPACITY : 1 }, style, scaleStyle]}
     />
   );
 }

@@ -46,7 +46,7 @@ export function ScreenHeader({
         <Typography
           variant={variant === 'tab' ? 'tabTitle' : 'title'}
           role="heading"
-          numberOfLines={2}
+          numberOfLines={variant === 'result' ? undefined : 3}
           maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
         >
           {title}
