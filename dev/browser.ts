@@ -3,7 +3,7 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-const LAUNCH_ARGUMENTS = [
+export const LAUNCH_ARGUMENTS = [
   '--use-fake-device-for-media-stream',
   '--autoplay-policy=no-user-gesture-required',
   '--disable-background-networking',
@@ -13,7 +13,7 @@ const LAUNCH_ARGUMENTS = [
   '--no-first-run',
 ];
 
-function findChromium(): string {
+export function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
