@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { LIMITED_TEXT_SCALE, Typography } from '@/components/ui/Typography';
+import { useCaseloadTitle } from '@/hooks/useCaseloadTitle';
 import { useTheme } from '@/hooks/useTheme';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { ProgressScreen } from '@/screens/ProgressScreen';
@@ -24,11 +25,13 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 export function TabNavigator() {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const caseloadTitle = useCaseloadTitle();
+  const getLabel = (name: keyof TabParamList) => (name === 'Students' ? caseloadTitle : name);
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
-        tabBarAccessibilityLabel: route.name,
+        tabBarAccessibilityLabel: getLabel(route.name),
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: [
           tw`border-line bg-page pt-1`,
@@ -47,7 +50,7 @@ export function TabNavigator() {
             tone={focused ? 'success' : 'secondary'}
             maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
           >
-            {route.name}
+            {getLabel(route.name)}
           </Typography>
         ),
       })}

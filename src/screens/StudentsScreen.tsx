@@ -14,12 +14,14 @@ import { COLUMN_CLASSES, Screen, ScreenList } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { filterByName } from '@/domain/caseload';
+import { useCaseloadTitle } from '@/hooks/useCaseloadTitle';
 import { useCaseload } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function StudentsScreen({ navigation }: TabScreenProps<'Students'>) {
   const { tw } = useTheme();
+  const title = useCaseloadTitle();
   const caseloadQuery = useCaseload();
   const [typedQuery, setTypedQuery] = useState('');
   const entries = caseloadQuery.data ?? [];
@@ -63,7 +65,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<'Students'>) {
         header={
           <ScreenHeader
             variant="tab"
-            title="Students"
+            title={title}
             info={{ pageId: 'students' }}
             actions={addButton}
           />

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Hero';
@@ -8,6 +8,7 @@ import { MODULE_IMAGES } from '@/constants/images';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useActiveModuleId } from '@/hooks/usePacks';
 import { useUpdateSettings } from '@/hooks/useSettings';
+import { useEffectiveWidth } from '@/hooks/useEffectiveWidth';
 import { useTheme } from '@/hooks/useTheme';
 
 import { SoundChip } from './SoundChip';
@@ -19,7 +20,7 @@ export function ActiveSoundCard() {
   const navigation = useAppNavigation();
   const moduleId = useActiveModuleId();
   const updateSettings = useUpdateSettings();
-  const { width, fontScale } = useWindowDimensions();
+  const effectiveWidth = useEffectiveWidth();
   return (
     <HeroCard>
       <View style={tw`flex-row items-center gap-2`}>
@@ -39,7 +40,7 @@ export function ActiveSoundCard() {
             Try it out. Nothing is saved.
           </Typography>
         </View>
-        {width / fontScale >= PICTURE_MIN_WIDTH && (
+        {effectiveWidth >= PICTURE_MIN_WIDTH && (
           <Picture source={MODULE_IMAGES[moduleId]} size={88} />
         )}
       </View>

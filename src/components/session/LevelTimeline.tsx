@@ -67,7 +67,9 @@ function ActiveStepCard({ stepId, qualifyingCount }: { stepId: StepId; qualifyin
   return (
     <Card style={tw`mb-3 flex-1 gap-2 border-2 border-success-line p-3.5`}>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1`}>
-        <Typography variant="cardTitle">{STEPS[stepId].label}</Typography>
+        <Typography variant="cardTitle" maxFontSizeMultiplier={1.5}>
+          {STEPS[stepId].label}
+        </Typography>
         <Badge label="Recommended" variant="success" />
       </View>
       <Typography variant="small" tone="secondary">
@@ -127,7 +129,9 @@ export function LevelTimeline({ progress, onSelect }: LevelTimelineProps) {
             ) : (
               <View style={tw`flex-1 flex-row items-center gap-2 self-start pb-3`}>
                 <View style={tw`flex-1`}>
-                  <Typography variant="bodyStrong">{STEPS[stepId].label}</Typography>
+                  <Typography variant="bodyStrong" maxFontSizeMultiplier={1.6}>
+                    {STEPS[stepId].label}
+                  </Typography>
                   <Typography variant="small" tone="secondary">
                     {state === 'skipped'
                       ? `Skipped · ${STEP_DESCRIPTIONS[stepId]}`

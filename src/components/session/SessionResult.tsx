@@ -52,14 +52,14 @@ export function SessionResult({
         figure={formatAccuracy(result)}
         caption={`${result.correctCount} of ${attemptedCount} correct`}
       />
-      <View style={tw`flex-row gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
         {tiles.map(({ score, label }) => (
           <Card
             key={score}
             accessible
             role="img"
             aria-label={`${label}: ${result[`${score}Count`]}`}
-            style={tw`min-w-[28%] grow items-center gap-0 px-1.5 py-2.5`}
+            style={tw`min-w-[26%] grow items-center gap-0 px-1.5 py-2.5`}
           >
             <Typography variant="title" tone={SCORE_STYLES[score].tone}>
               {result[`${score}Count`]}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LetterTile } from '@/components/modules/PastelTile';
 import { useQuickStart } from '@/components/session/QuickStartProvider';
@@ -13,12 +13,14 @@ import { formatActiveStep, formatSessionResult } from '@/domain/session-wording'
 import { getInitials } from '@/domain/student';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCurrentHour } from '@/hooks/useCurrentHour';
+import { useEffectiveWidth } from '@/hooks/useEffectiveWidth';
 import { useTheme } from '@/hooks/useTheme';
 import type { CaseloadEntry } from '@/services/caseload';
 
 import { AccuracyRing } from './AccuracyRing';
 
 const RING_MIN_WIDTH = 360;
+const AVATAR_MIN_WIDTH = 260;
 
 interface StudentRowProps {
   entry: CaseloadEntry;
@@ -30,11 +32,11 @@ export function StudentRow({ entry, showsAccuracy = false, action }: StudentRowP
   const { tw } = useTheme();
   const navigation = useAppNavigation();
   const nowMs = useCurrentHour();
-  const { width, fontScale } = useWindowDimensions();
+  const effectiveWidth = useEffectiveWidth();
   const { name, lastSession } = entry;
   const level = `${entry.activeModuleId} · ${formatActiveStep(entry.activeStepId)}`;
   const lastDate = lastSession ? formatRelativeDate(lastSession, nowMs) : 'No sessions yet';
-  const ringSession = showsAccuracy && width / fontScale >= RING_MIN_WIDTH ? lastSession : null;
+  const ringSession = showsAccuracy && effectiveWidth >= RING_MIN_WIDTH ? lastSession : null;
 
   return (
     <Card style={tw`mb-2.5 flex-row items-center gap-0 p-0 pr-3`}>
@@ -45,7 +47,9 @@ export function StudentRow({ entry, showsAccuracy = false, action }: StudentRowP
         onPress={() => navigation.navigate('StudentDetail', { studentId: entry.id })}
         style={tw`flex-1 flex-row items-center gap-3 p-3`}
       >
-        <LetterTile moduleId={entry.activeModuleId} size={48} initials={getInitials(name)} />
+        {effectiveWidth >= AVATAR_MIN_WIDTH && (
+          <LetterTile moduleId={entry.activeModuleId} size={48} initials={getInitials(name)} />
+        )}
         <View style={tw`flex-1`}>
           <View style={tw`flex-row flex-wrap items-center gap-x-1.5`}>
             <Typography variant="bodyStrong" numberOfLines={2} style={tw`shrink`}>
@@ -53,7 +57,7 @@ export function StudentRow({ entry, showsAccuracy = false, action }: StudentRowP
             </Typography>
             {entry.ageGroup === 'adult' && <Badge label={entry.isSelf ? 'Me' : 'Adult'} />}
           </View>
-          <Typography variant="small" tone="secondary">
+          <Typography variant="small" tone="secondary" maxFontSizeMultiplier={1.8}>
             {level}
           </Typography>
           <Typography variant="caption" tone="secondary">

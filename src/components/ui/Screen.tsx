@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorToken } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { LIMITED_TEXT_SCALE, TextScaleLimitContext } from './Typography';
+
 export const MAX_COLUMN_WIDTH = 640;
 /** Centers content on a tablet, inside the page gutter. */
 export const COLUMN_CLASSES = `w-full max-w-[${MAX_COLUMN_WIDTH}px] self-center px-5`;
@@ -34,7 +36,11 @@ export function Screen({ header, footer, background = 'page', children }: Screen
       <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
         {header}
         {children}
-        {footer ? <View style={tw`${COLUMN_CLASSES} gap-2 py-3`}>{footer}</View> : null}
+        {footer ? (
+          <View style={tw`${COLUMN_CLASSES} gap-2 py-3`}>
+            <TextScaleLimitContext value={LIMITED_TEXT_SCALE}>{footer}</TextScaleLimitContext>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -35,6 +35,16 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, tw`rounded-t-[28px] bg-card`]} />;
 }
 
+/** iOS hides only the siblings of a modal view, so the flag goes on the navigator's sibling. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  const { tw } = useTheme();
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={tw`absolute inset-0`}>
+      {children}
+    </View>
+  );
+}
+
 function SheetHandle() {
   const { tw } = useTheme();
   return (
@@ -86,6 +96,7 @@ export function Sheet({ label, onClose, children }: SheetProps) {
       keyboardBlurBehavior="restore"
       style={{ marginHorizontal: Math.max(0, (width - MAX_COLUMN_WIDTH) / 2) }}
       backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">

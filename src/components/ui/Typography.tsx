@@ -21,7 +21,15 @@ const VARIANT_CLASSES = {
 
 /** The scale limit of large headings, figures and text inside fixed shapes. */
 export const LIMITED_TEXT_SCALE = 1.3;
-const LARGE_VARIANTS = ['figure', 'display', 'tabTitle'];
+/** Beyond these, "Discrimination" no longer fits on one line of a small phone. */
+const VARIANT_SCALE_LIMITS: Partial<Record<keyof typeof VARIANT_CLASSES, number>> = {
+  figure: LIMITED_TEXT_SCALE,
+  display: LIMITED_TEXT_SCALE,
+  tabTitle: LIMITED_TEXT_SCALE,
+  title: 1.5,
+  cardTitle: 1.6,
+  bodyStrong: 1.7,
+};
 
 /** The largest system text scale that text below the provider follows. */
 export const TextScaleLimitContext = createContext(2);
@@ -45,7 +53,7 @@ export function Typography({
   const scaleLimit = useContext(TextScaleLimitContext);
   return (
     <Text
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? LIMITED_TEXT_SCALE : scaleLimit}
+      maxFontSizeMultiplier={Math.min(scaleLimit, VARIANT_SCALE_LIMITS[variant] ?? scaleLimit)}
       {...textProps}
       style={[
         tw.style(
