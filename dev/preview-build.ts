@@ -29,8 +29,7 @@ async function writeEntryProject(projectDirectory: string, entryPath: string): P
     'index.js': `import ${JSON.stringify(path.relative(projectDirectory, entryPath))};`,
     'metro.config.js': `
       const config = require('expo/metro-config').getDefaultConfig(__dirname);
-      const { assetExts, resolveRequest } = require(${rootPath} + '/metro.config').resolver;
-      Object.assign(config.resolver, { assetExts, resolveRequest });
+      config.resolver.assetExts = require(${rootPath} + '/metro.config').resolver.assetExts;
       config.watchFolders = [${rootPath}];
       module.exports = config;`,
   };
