@@ -65,6 +65,7 @@ export function useModuleDownload(moduleId: ModuleId) {
   });
   const removal = useMutation({
     mutationFn: () => removePack(services, moduleId),
+    onSuccess: () => installation.reset(),
     onSettled: refreshPacks,
     meta: { errorMessage: `The ${moduleId} sound couldn’t be removed. Try again.` },
   });

@@ -3,9 +3,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { countResponses } from '@/domain/accuracy';
 import { adviseOnSession, describeLevelChange, type SessionAdvice } from '@/domain/recommendation';
 import { toSessionEvent, type SessionSnapshot } from '@/domain/session';
-import { formatSessionResult } from '@/domain/session-wording';
+import { formatResponseCount } from '@/domain/session-wording';
 import { STEPS, type StepId } from '@/domain/steps';
-import { formatTries } from '@/domain/text';
 import { flashSuccess } from '@/lib/flash';
 import { loadModuleHistory } from '@/services/level-progress';
 import { discardSession, saveSession } from '@/services/sessions';
@@ -51,11 +50,9 @@ export function useSessionCompletion(snapshot: SessionSnapshot) {
   }
 
   async function discard(): Promise<void> {
-    const responses =
-      event.stepId === 'bombard' ? formatSessionResult(event) : formatTries(responseCount);
     const confirmation = {
       title: 'Discard this session?',
-      message: `${responses} will not be saved.`,
+      message: `${formatResponseCount(event.stepId, responseCount)} will not be saved.`,
       confirmLabel: 'Discard session',
       cancelLabel: 'Keep it',
       isDestructive: true,

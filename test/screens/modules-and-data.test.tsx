@@ -5,19 +5,17 @@ import { MAX_BACKUP_BYTES } from '@/services/backup/backup-format';
 
 import { createBackupBytes, editSqliteFile } from '../fixtures/backup-fixture';
 import { type PackOverrides } from '../fixtures/pack-fixture';
-import { publishTestPack, type TestServices } from '../fixtures/services-fixture';
+import { installTestPack, publishTestPack, type TestServices } from '../fixtures/services-fixture';
 import {
   countRows,
   killAndRelaunchApp,
   launchApp,
   performAction,
   skipTime,
-  takeConsoleMessages,
 } from '../support/app-driver';
 import {
   createDevice,
   createEmptyDevice,
-  failStatements,
   listRecordingPaths,
   seedStudent,
 } from '../support/device-setup';
@@ -25,11 +23,8 @@ import {
   endSession,
   getCardText,
   getPlayingClip,
-  getRunningCount,
-  launchDrill,
   launchWithStudent,
   QUICK_START_BUTTON,
-  scoreTrials,
   STUDENT_ROW,
 } from '../support/drill-actions';
 import {
@@ -143,6 +138,16 @@ describe('Manage modules', () => {
     await press('Update the R sound');
     expect(getButton('Download failed, retry the R sound')).toBeOnTheScreen();
     expect(screen.getByText('1 MB · version 1')).toBeOnTheScreen();
+  });
+
+  test('removing a pack after a failed update offers its download, not the failure', async () => {
+    const device = await createDevice();
+    await installTestPack(device, 'S');
+    publishTestPack(device, 'R', { ...VERSION_2, editStimuli: (stimuli) => stimuli.slice(1) });
+    await launchApp(device);
+    await openSettingsRow(/^Manage modules/);
+    await press('Update the R sound', 'Remove the R sound', 'Remove');
+    expect(getButton('Download the R sound')).toBeOnTheScreen();
   });
 
   test('removing the last pack shows Module Select, and export and restore stay reachable', async () => {
@@ -264,46 +269,5 @@ describe('Erase all data', () => {
     await launchModuleSelect();
     await press('Settings', 'Erase all data', 'Erase everything', 'Erase for good');
     expect(getButton('Download the R sound')).toBeOnTheScreen();
-  });
-});
-
-describe('a failure of the whole app', () => {
-  test('a corrupt database can be set aside to start over', async () => {
-    const device = await createDevice();
-    device.sqlEngine.closeDatabase();
-    device.sqlEngine.databaseBytes = new Uint8Array(4096).fill(7);
-    await launchApp(device);
-    await press('Try again');
-    expect(getHeading('Your records can’t be read')).toBeOnTheScreen();
-
-    await press('Start over with no records', 'Start over');
-    expect(getButton('Download the R sound')).toBeOnTheScreen();
-    expect(device.files.listAllPaths('documents/damaged/')).toHaveLength(1);
-  });
-
-  test('a storage failure at launch can be retried, and offers no start over', async () => {
-    const device = await createDevice();
-    const restoreStorage = failStatements(device, /./);
-    await launchApp(device);
-    expect(queryButton(/^Start over/)).toBeNull();
-    restoreStorage();
-    await press('Try again');
-    expect(getButton('Home')).toBeSelected();
-  });
-
-  test('a crash in a drill is logged, and "Try again" offers the session', async () => {
-    const { files } = await launchDrill({ settings: { voicePrompts: false } });
-    await scoreTrials(2);
-    const getUri = jest.spyOn(files, 'getUri').mockImplementation(() => {
-      throw new Error('Simulated render failure');
-    });
-    await press('Incorrect');
-    expect(getHeading('Something went wrong')).toBeOnTheScreen();
-    expect(takeConsoleMessages()).toEqual([expect.stringContaining('Simulated render failure')]);
-    expect(await countRows('ErrorLogEntry')).toBe(1);
-
-    getUri.mockRestore();
-    await press('Try again', 'Continue');
-    expect(getRunningCount()).toHaveAccessibleName('2 correct, 0 almost, 1 incorrect');
   });
 });

@@ -28,6 +28,13 @@ describe('the microphone permission', () => {
     expect(recorder.permissionRequestCount).toBe(1);
   });
 
+  test('a request that fails says to try again', async () => {
+    const { recorder } = await launchDrill();
+    jest.spyOn(recorder, 'requestPermission').mockRejectedValueOnce(new Error('No activity'));
+    await press('Record');
+    expect(screen.getByText('That didn’t record. Try again.')).toBeOnTheScreen();
+  });
+
   test('a refusal disables Record until it is granted in system settings', async () => {
     const { recorder } = await launchDrill();
     recorder.permissionAnswer = 'denied';

@@ -36,6 +36,11 @@ export function useTakeRecorder(session: DrillSession, audio: DrillAudio) {
     if (isForeground) void refetchPermission();
   });
 
+  function reportFailure(error: unknown, takeTrialIndex = trialIndex): void {
+    void logError(services, 'recording', error);
+    setFailedTrialIndex(takeTrialIndex);
+  }
+
   async function stopRecording(): Promise<void> {
     const activeTake = activeTakeRef.current;
     if (!activeTake || activeTake.isStopping) return;
@@ -48,8 +53,7 @@ export function useTakeRecorder(session: DrillSession, audio: DrillAudio) {
         trialIndex: activeTake.trialIndex,
       });
     } catch (error) {
-      void logError(services, 'recording', error);
-      setFailedTrialIndex(activeTake.trialIndex);
+      reportFailure(error, activeTake.trialIndex);
     }
     activeTakeRef.current = null;
     setIsRecording(false);
@@ -87,6 +91,7 @@ export function useTakeRecorder(session: DrillSession, audio: DrillAudio) {
     isRecording,
     isDenied: permission === 'denied',
     hasFailed: failedTrialIndex === trialIndex,
-    toggleRecording: () => void (isRecording ? stopRecording() : startRecording()),
+    toggleRecording: () =>
+      void (isRecording ? stopRecording() : startRecording().catch(reportFailure)),
   };
 }
