@@ -21,6 +21,7 @@ function restrictLayers(files, layerNames, extraPatterns = []) {
       regex: `^(@/|(\\.\\./)+)(${layerNames.join('|')})/`,
       message: 'Imports run one way: screens, components and hooks, services, domain.',
     },
+    { regex: '^zod$', message: "Import 'zod/v3': the default entry adds 0.5 MB of bytecode." },
     ...extraPatterns,
   ];
   return {

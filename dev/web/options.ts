@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MODULE_IDS } from '@/domain/steps';
 
 /** The query parameters of preview.html. */
 export const previewOptionsSchema = z.object({
   /** The pack server's origin. Defaults to the one that `npm run dev` started. */
-  packUrl: z.url().optional(),
+  packUrl: z.string().url().optional(),
   packSource: z.enum(['good', 'slow', 'stalled', 'refusing', 'miscounted']).default('good'),
   /** Deletes all data first. */
   reset: z.literal('1').optional(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   EXPECTED_COUNTS,
@@ -24,7 +24,7 @@ export class PackFormatError extends Error {
   }
 }
 
-const formatVersionSchema = z.object({ formatVersion: z.int() });
+const formatVersionSchema = z.object({ formatVersion: z.number().int() });
 const stimuliSchema = z.array(stimulusSchema);
 
 function parseWithSchema<Output>(schema: z.ZodType<Output>, json: unknown, name: string): Output {

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
+import { mapKeys } from './records';
 import { AGE_GROUPS, LEVELS, MODULE_IDS, POSITIONS, STEP_IDS, type StepId } from './steps';
 import { VOWEL_CONTEXTS } from './vowel-contexts';
 
@@ -30,6 +31,8 @@ export const PROMPT_IDS = [
 ] as const;
 export type PromptId = (typeof PROMPT_IDS)[number];
 
+const integerSchema = z.number().int().safe();
+
 /** No segment starts with a dot, so a matching path cannot leave the pack directory. */
 export const packPathSchema = z
   .string()
@@ -39,14 +42,16 @@ export const packPathSchema = z
 export const manifestSchema = z.object({
   formatVersion: z.literal(PACK_FORMAT_VERSION),
   moduleId: z.enum(MODULE_IDS),
-  version: z.int().positive(),
-  sizeBytes: z.int().positive().max(MAX_PACK_BYTES),
-  counts: z.record(z.enum(STEP_IDS), z.int()),
-  prompts: z.record(z.enum(PROMPT_IDS), packPathSchema),
+  version: integerSchema.positive(),
+  sizeBytes: integerSchema
+    .positive()
+    .max(MAX_PACK_BYTES, `Too big: the limit is ${MAX_PACK_BYTES} bytes`),
+  counts: z.object(mapKeys(STEP_IDS, () => integerSchema)),
+  prompts: z.object(mapKeys(PROMPT_IDS, () => packPathSchema)),
   files: z.array(
     z.object({
       path: packPathSchema,
-      sizeBytes: z.int().positive(),
+      sizeBytes: integerSchema.positive(),
       sha256: z.string().regex(/^[0-9a-f]{64}$/),
     }),
   ),
@@ -58,17 +63,17 @@ export const stimulusSchema = z.object({
   moduleId: z.enum(MODULE_IDS),
   level: z.enum(LEVELS),
   position: z.enum(POSITIONS),
-  syllables: z.int().min(1).max(2).nullable(),
+  syllables: integerSchema.min(1).max(2).nullable(),
   text: z.string().min(1),
   imagePath: packPathSchema,
   audioPath: packPathSchema,
   contextVowel: z.enum(VOWEL_CONTEXTS).nullable(),
   isErrorVariant: z.boolean(),
   /** Zero-based index within the step; for Discrimination, within the step and `ageGroup`. */
-  order: z.int().nonnegative(),
-  targetStartIndex: z.int().nonnegative(),
+  order: integerSchema.nonnegative(),
+  targetStartIndex: integerSchema.nonnegative(),
   /** Exclusive. */
-  targetEndIndex: z.int().positive(),
+  targetEndIndex: integerSchema.positive(),
   /** Null except for Discrimination. */
   ageGroup: z.enum(AGE_GROUPS).nullable(),
   /** Shared by the correct and the error version of a Discrimination word; otherwise null. */

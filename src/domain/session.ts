@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { countScores, SCORES, type ResponseScore, type ScoreCounts } from './accuracy';
 import type { SessionEvent } from './advancement';
@@ -40,11 +40,11 @@ const sessionPlanSchema = z.object({
   audience: z.enum(AUDIENCES),
   moduleId: z.enum(MODULE_IDS),
   stepId: z.enum(STEP_IDS),
-  plannedMinutes: z.int(),
-  trialCap: z.int().nullable(),
-  startIndex: z.int(),
-  stimulusCount: z.int().positive(),
-  thresholdPercent: z.int(),
+  plannedMinutes: z.number().int(),
+  trialCap: z.number().int().nullable(),
+  startIndex: z.number().int(),
+  stimulusCount: z.number().int().positive(),
+  thresholdPercent: z.number().int(),
   startedAt: z.number(),
   utcOffsetMinutes: z.number(),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MODULE_IDS } from './steps';
 
@@ -9,8 +9,8 @@ export const MIN_THRESHOLD_PERCENT = 50;
 export const settingsSchema = z.object({
   voicePrompts: z.boolean().catch(true),
   promptVolume: z.number().min(0).max(1).catch(1),
-  autoAdvanceMs: z.int().min(0).max(MAX_AUTO_ADVANCE_MS).catch(0),
-  masteryThreshold: z.int().min(MIN_THRESHOLD_PERCENT).max(100).catch(80),
+  autoAdvanceMs: z.number().int().min(0).max(MAX_AUTO_ADVANCE_MS).catch(0),
+  masteryThreshold: z.number().int().min(MIN_THRESHOLD_PERCENT).max(100).catch(80),
   keepRecordings: z.boolean().catch(false),
   activeModuleId: z.enum(MODULE_IDS).nullable().catch(null),
 });

@@ -1,3 +1,5 @@
+import { mapKeys } from './records';
+
 export const MODULE_IDS = ['R', 'S', 'L'] as const;
 export type ModuleId = (typeof MODULE_IDS)[number];
 
@@ -57,6 +59,5 @@ export function isStepAfter(stepId: StepId, otherStepId: StepId): boolean {
 
 /** Builds a record with one entry per step. */
 export function mapSteps<Value>(getValue: (stepId: StepId) => Value): Record<StepId, Value> {
-  const entries = STEP_IDS.map((stepId) => [stepId, getValue(stepId)]);
-  return Object.fromEntries(entries) as Record<StepId, Value>;
+  return mapKeys(STEP_IDS, getValue);
 }

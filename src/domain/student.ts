@@ -1,5 +1,5 @@
 import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AUDIENCES } from './audience';
 import { MODULE_IDS, type AgeGroup, type ModuleId } from './steps';
@@ -36,8 +36,8 @@ function normalizeName(name: string): string {
 export const studentInputSchema = z.object({
   name: z
     .string()
-    .overwrite(normalizeName)
-    .min(1, 'Enter a name.')
+    .transform(normalizeName)
+    .refine((name) => name !== '', 'Enter a name.')
     .refine(
       (name) => countCharacters(name) <= MAX_NAME_LENGTH,
       `Use ${MAX_NAME_LENGTH} characters or fewer.`,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -10,7 +9,7 @@ import { PlaceholderScreen } from '@/components/ui/PlaceholderScreen';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { getAudience, type Audience } from '@/domain/audience';
-import { studentInputSchema, type StudentInput } from '@/domain/student';
+import type { StudentInput } from '@/domain/student';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -41,7 +40,6 @@ function StudentForm({ student, initialAudience }: StudentFormProps) {
   const activeModuleId = useActiveModuleId();
   const [isAbandoned, setIsAbandoned] = useState(false);
   const { control, handleSubmit, formState } = useForm<StudentInput>({
-    resolver: zodResolver(studentInputSchema),
     defaultValues: {
       name: student?.name ?? '',
       audience: student ? getAudience(student) : initialAudience,

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand';
 
 export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'> {
@@ -9,7 +9,7 @@ export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'>
 
 export interface PersistedStoreOptions<State> {
   storageKey: string;
-  schema: z.ZodType<State>;
+  schema: z.ZodType<State, z.ZodTypeDef, unknown>;
   defaultState: State;
   /** Called when the stored value is not valid; the store then holds `defaultState`. */
   onInvalidValue: (error: unknown) => void;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ModuleId, StepId } from '@/domain/steps';
 
@@ -9,7 +9,7 @@ export const RESUME_STORAGE_KEY = 'fivefinch.resume-positions.v1';
 /** Student id, then `{moduleId}/{stepId}`, to the index of the next stimulus. */
 export const resumePositionsSchema = z.record(
   z.string(),
-  z.record(z.string(), z.int().nonnegative()),
+  z.record(z.string(), z.number().int().nonnegative()),
 );
 export type ResumePositions = z.infer<typeof resumePositionsSchema>;
 export type ResumeStore = PersistedStore<ResumePositions>;

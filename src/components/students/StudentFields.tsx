@@ -11,6 +11,7 @@ import {
   countCharacters,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
+  studentInputSchema,
   toSearchName,
   type StudentInput,
 } from '@/domain/student';
@@ -24,6 +25,11 @@ const AUDIENCE_CHOICES: Record<Audience, { label: string; description: string }>
     description: 'Record yourself, compare with the model, and score your own tries.',
   },
 };
+
+function getFieldRules(fieldName: 'name' | 'notes') {
+  const schema = studentInputSchema.shape[fieldName];
+  return { validate: (value: string) => schema.safeParse(value).error?.issues[0]?.message };
+}
 
 interface StudentFieldsProps {
   control: Control<StudentInput>;
@@ -47,6 +53,7 @@ export function StudentFields({ control, studentId, onSubmit }: StudentFieldsPro
       <Controller
         control={control}
         name="name"
+        rules={getFieldRules('name')}
         render={({ field, fieldState }) => (
           <TextField
             label="Name"
@@ -97,6 +104,7 @@ export function StudentFields({ control, studentId, onSubmit }: StudentFieldsPro
       <Controller
         control={control}
         name="notes"
+        rules={getFieldRules('notes')}
         render={({ field, fieldState }) => (
           <TextField
             label="Notes"
