@@ -1,4 +1,10 @@
-import { cutIsolatedSound, getEmphasisGainDb, getNormalizationGainDb, trimPauses } from './filters';
+import {
+  cutIsolatedSound,
+  findLoudSchwas,
+  getEmphasisGainDb,
+  getNormalizationGainDb,
+  trimPauses,
+} from './filters';
 import { sequencePhones } from './timings';
 
 test.each([
@@ -9,6 +15,15 @@ test.each([
   ['r', -40, 0],
 ])('raises "%s" at %d dB by %d dB', (phoneName, levelDb, gainDb) => {
   expect(getEmphasisGainDb(phoneName, levelDb)).toBe(gainDb);
+});
+
+test.each([
+  [1, [expect.closeTo(18)]],
+  [0.1, []],
+])('finds the excess of a schwa of amplitude %d beside a vowel of 0.1', (amplitude, excessesDb) => {
+  const phones = sequencePhones(['ax', 'ey'].map((name) => ({ name, durationMs: 100 })));
+  const samples = new Float32Array(6400).fill(0.1).fill(amplitude, 0, 3200);
+  expect(findLoudSchwas(samples, phones).map((schwa) => schwa.excessDb)).toEqual(excessesDb);
 });
 
 test('shifts the phone timings by the trimmed lead', () => {

@@ -1,5 +1,5 @@
-import type { ClipLevels, TimeRange } from './levels';
-import { PAUSE } from './speech-plan';
+import { type ClipLevels, measureLoudestDb, type TimeRange } from './levels';
+import { PAUSE, SCHWA, VOWEL_PATTERN } from './speech-plan';
 import { sequencePhones, type TimedPhone } from './timings';
 
 const LEAD_MS = 80;
@@ -9,7 +9,9 @@ const ISOLATION_MS = 1200;
 const ISOLATION_FADE_IN_MS = 40;
 const ISOLATION_FADE_OUT_MS = 120;
 const EMPHASIS_CROSSOVER_HZ = 1500;
-const EMPHASIS_RAMP_MS = 20;
+const RAMP_MS = 20;
+/** Relative to the loudest full vowel of the clip. */
+const MAX_SCHWA_LEVEL_DB = 2;
 /** Leaves headroom for the overshoot of the MP3 encoder. */
 const MAX_PEAK_DB = -2;
 
@@ -23,6 +25,11 @@ const EMPHASES: Record<string, { levelDb: number; maxGainDb: number }> = {
 export interface Edit {
   filter: string;
   phones: TimedPhone[];
+}
+
+interface LoudSchwa {
+  phone: TimedPhone;
+  excessDb: number;
 }
 
 function resizePhones(
@@ -46,6 +53,31 @@ function formatCut({ startMs, endMs }: TimeRange, fadeInMs: number, fadeOutMs: n
   ].join(',');
 }
 
+/** Applies `gainDb` to `range`, with ramps inside it. */
+function formatRangeGain({ startMs, endMs }: TimeRange, gainDb: number): string {
+  const envelope = `clip(min(1000*t-${startMs},${endMs}-1000*t)/${RAMP_MS},0,1)`;
+  return `aeval='val(0)*pow(10,${(gainDb / 20).toFixed(4)}*${envelope})':c=same`;
+}
+
+/** The voice overshoots on some schwas, which makes "a" or "the" the loudest word of a phrase. */
+export function findLoudSchwas(samples: Float32Array, phones: TimedPhone[]): LoudSchwa[] {
+  const fullVowels = phones.filter(({ name }) => name !== SCHWA && VOWEL_PATTERN.test(name));
+  if (fullVowels.length === 0) return [];
+  const vowelDb = Math.max(...fullVowels.map((phone) => measureLoudestDb(samples, phone)));
+  return phones
+    .filter((phone) => phone.name === SCHWA)
+    .map((phone) => ({
+      phone,
+      excessDb: measureLoudestDb(samples, phone) - vowelDb - MAX_SCHWA_LEVEL_DB,
+    }))
+    .filter(({ excessDb }) => excessDb > 0);
+}
+
+export function formatAttenuation({ phone, excessDb }: LoudSchwa): string {
+  const range = { startMs: phone.startMs - RAMP_MS, endMs: phone.endMs + RAMP_MS };
+  return formatRangeGain(range, -excessDb);
+}
+
 export function getEmphasisGainDb(phoneName: string, levelDb: number): number {
   const emphasis = EMPHASES[phoneName];
   if (!emphasis) return 0;
@@ -53,11 +85,10 @@ export function getEmphasisGainDb(phoneName: string, levelDb: number): number {
 }
 
 /** Raises the high band over `phone`. The ramps lie inside it, leaving its neighbours intact. */
-export function formatEmphasis({ startMs, endMs }: TimeRange, gainDb: number): string {
-  const envelope = `clip(min(1000*t-${startMs},${endMs}-1000*t)/${EMPHASIS_RAMP_MS},0,1)`;
+export function formatEmphasis(phone: TimeRange, gainDb: number): string {
   return [
     `acrossover=split=${EMPHASIS_CROSSOVER_HZ}[low][high]`,
-    `[high]aeval='val(0)*pow(10,${(gainDb / 20).toFixed(4)}*${envelope})':c=same[raised]`,
+    `[high]${formatRangeGain(phone, gainDb)}[raised]`,
     '[low][raised]amix=normalize=0',
   ].join(';');
 }

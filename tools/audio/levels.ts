@@ -70,6 +70,11 @@ export function measurePhoneLevelDb(samples: Float32Array, phone: TimeRange): nu
   return convertPowerToDb(phonePower) - convertPowerToDb(loudestPower);
 }
 
+/** RMS of the loudest 20 ms of `phone`, in dBFS. */
+export function measureLoudestDb(samples: Float32Array, phone: TimeRange): number {
+  return convertPowerToDb(Math.max(0, ...computeWindowPowers(sliceSamples(samples, phone), 20, 5)));
+}
+
 /** RMS of the quietest 10 ms of `phone`, in dBFS. */
 export function measureClosureDb(samples: Float32Array, phone: TimeRange): number {
   return convertPowerToDb(

@@ -1,5 +1,5 @@
 import type { TimeRange } from './levels';
-import { PAUSE, type PlannedPhrase, type SpeechPlan } from './speech-plan';
+import { PAUSE, type PlannedPhrase, type SpeechPlan, VOWEL_PATTERN } from './speech-plan';
 import type { TimedPhone } from './timings';
 
 const ONSET_HZ = 185;
@@ -11,7 +11,6 @@ const RISE_START_HZ = 170;
 const RISE_END_HZ = 240;
 /** Time for the voice's own contour to glide into the replacement. */
 const TRANSITION_MS = 100;
-const VOWEL_PATTERN = /^[aeiou]/;
 const SONORANT_PATTERN = /^[aeioulmnrwy]/;
 
 export interface PitchPoint {

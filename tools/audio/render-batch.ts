@@ -16,6 +16,8 @@ import {
   appendIsolatedSound,
   cutIsolatedSound,
   type Edit,
+  findLoudSchwas,
+  formatAttenuation,
   formatEmphasis,
   getEmphasisGainDb,
   getNormalizationGainDb,
@@ -37,15 +39,22 @@ const ISOLATED_S_RMS_DB = -22.5;
 async function planEdit({ plan, pcmPath, labels, trace }: Synthesis): Promise<Edit> {
   const targetIndex = plan.phones.findIndex((phone) => phone.isTarget);
   const target = labels[targetIndex];
-  const trim = trimPauses(labels);
-  if (!target) return trim;
-  if (plan.kind === 'isolation') {
+  if (target && plan.kind === 'isolation') {
     return cutIsolatedSound(target.name, findMiddleState(trace, targetIndex));
   }
-  const levelDb = measurePhoneLevelDb(await readIntegerPcm(pcmPath), target);
-  const gainDb = getEmphasisGainDb(target.name, levelDb);
-  if (gainDb === 0) return trim;
-  return { ...trim, filter: `${formatEmphasis(target, gainDb)},${trim.filter}` };
+
+  const samples = await readIntegerPcm(pcmPath);
+  const loudSchwas = findLoudSchwas(samples, labels);
+  const filters = loudSchwas.map(formatAttenuation);
+  if (target) {
+    // The target's level is relative to the loudest part of the clip, which attenuation lowers.
+    const attenuationDb = Math.max(0, ...loudSchwas.map((schwa) => schwa.excessDb));
+    const levelDb = measurePhoneLevelDb(samples, target) + attenuationDb;
+    const gainDb = getEmphasisGainDb(target.name, levelDb);
+    if (gainDb > 0) filters.push(formatEmphasis(target, gainDb));
+  }
+  const { filter, phones } = trimPauses(labels);
+  return { filter: [...filters, filter].join(','), phones };
 }
 
 async function planNormalization(

@@ -5,7 +5,10 @@ import { SOUND_PLACEHOLDER } from '../content/prompt-table';
 
 import { getWeakForm, isUnaccentedWord } from './function-words';
 
+/** Phone names of the voice. */
 export const PAUSE = 'pau';
+export const SCHWA = 'ax';
+export const VOWEL_PATTERN = /^[aeiou]/;
 
 /** The voice's durations are divided by these rates. */
 const SPEECH_RATES: Record<Clip['kind'], number> = {
@@ -64,7 +67,7 @@ export interface SpeechPlan {
 }
 
 export function getPhoneName(phoneme: string): string {
-  return phoneme === 'AH0' ? 'ax' : stripStress(phoneme).toLowerCase();
+  return phoneme === 'AH0' ? SCHWA : stripStress(phoneme).toLowerCase();
 }
 
 function findAccentIndex(phonemes: string[]): number {
