@@ -57,9 +57,19 @@ export function listScores(counts: Partial<Record<Score, number>>): Score[] {
   );
 }
 
+async function locateButton(page: Page, name: string): Promise<{ x: number; y: number }> {
+  await getButton(page, name).click({ trial: true });
+  const box = await getButton(page, name).boundingBox();
+  if (!box) throw new Error(`The button "${name}" is not visible`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Requires an auto-advance delay of 0. Locates each button once, since score buttons never move. */
 export async function scoreTrials(page: Page, scores: Score[]): Promise<void> {
+  const positions: Partial<Record<Score, { x: number; y: number }>> = {};
   for (const score of scores) {
-    await tapButton(page, SCORE_LABELS[score]);
+    const { x, y } = (positions[score] ??= await locateButton(page, SCORE_LABELS[score]));
+    await page.mouse.click(x, y);
     await sleep(DOUBLE_TAP_GUARD_MS);
   }
 }

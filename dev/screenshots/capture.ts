@@ -5,7 +5,7 @@ import path from 'node:path';
 import pMap from 'p-map';
 
 import { DIST_DIRECTORY } from '../../tools/content/paths';
-import { startEnvironment, type Environment } from '../driver/environment';
+import { withApp, withEnvironment, type Environment } from '../driver/environment';
 import { writeOverviewSheets } from './overview-sheets';
 import { visitScenes, type SceneVisitor } from './scene';
 import { SCENE_GROUPS, type GroupName } from './scenes';
@@ -29,7 +29,7 @@ async function captureGroup(
   const group = SCENE_GROUPS[groupName];
   const failurePath = path.join(OUTPUT_DIRECTORY, `failure-${groupName}.png`);
   await rm(failurePath, { force: true });
-  await environment.withApp(group, async ({ page }) => {
+  await withApp(environment, group, async ({ page }) => {
     try {
       await visitScenes(page, group, () => variantNames, writeImage);
       console.log(`${groupName}: ${images.length} images`);
@@ -58,14 +58,11 @@ export async function captureScreenshots(
   for (const name of variantNames) {
     await mkdir(path.join(OUTPUT_DIRECTORY, name), { recursive: true });
   }
-  const environment = await startEnvironment(previewDirectory);
-  try {
-    await pMap(groupNames, (groupName) => captureGroup(environment, groupName, variantNames), {
+  await withEnvironment(previewDirectory, (environment) =>
+    pMap(groupNames, (groupName) => captureGroup(environment, groupName, variantNames), {
       concurrency: availableParallelism(),
       stopOnError: false,
-    });
-  } finally {
-    await environment.close();
-  }
+    }),
+  );
   console.log(`Screenshots are in ${OUTPUT_DIRECTORY}, and overviews in its sheets/ directory.`);
 }

@@ -5,6 +5,9 @@ import { tapButton, waitForText } from '../driver/elements';
 import type { AppOptions } from '../driver/environment';
 import { applyVariant, type VariantName } from './variants';
 
+/** The variant in which the app is driven from one scene to the next. */
+const DEFAULT_VARIANT = 'large-light';
+
 export interface SceneOptions {
   /** Scrolled into view in each variant. */
   subject?: Locator;
@@ -32,15 +35,14 @@ export type SceneVisitor = (scene: {
 /** Scrolls the content in the middle of the screen. Returns false when it does not overflow. */
 function scrollContent(page: Page, edge: 'start' | 'end'): Promise<boolean> {
   return page.evaluate((isEnd) => {
-    const container = document
-      .elementsFromPoint(innerWidth / 2, innerHeight * 0.6)
-      .find(
-        (element) =>
-          getComputedStyle(element).overflowY === 'auto' &&
-          element.scrollHeight > element.clientHeight,
-      );
-    if (container) container.scrollTop = isEnd ? container.scrollHeight : 0;
-    return container !== undefined;
+    let element = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+    for (; element; element = element.parentElement) {
+      const isScrollable = /auto|scroll/.test(getComputedStyle(element).overflowY);
+      if (!isScrollable || element.scrollHeight <= element.clientHeight) continue;
+      element.scrollTop = isEnd ? element.scrollHeight : 0;
+      return true;
+    }
+    return false;
   }, edge === 'end');
 }
 
@@ -55,19 +57,22 @@ export async function visitScenes(
 
   async function capture(name: string, { subject, includesEnd }: SceneOptions = {}) {
     await page.mouse.move(0, 0);
-    for (const variantName of selectVariants(name)) {
+    const variantNames = selectVariants(name);
+    const endVariantNames = includesEnd ? selectVariants(`${name}-end`) : [];
+    for (const variantName of variantNames) {
       await applyVariant(page, cdpSession, variantName);
       await (subject ? subject.scrollIntoViewIfNeeded() : scrollContent(page, 'start'));
       await visitScene({ name, variantName, cdpSession });
-      if (includesEnd && (await scrollContent(page, 'end'))) {
+      if (endVariantNames.includes(variantName) && (await scrollContent(page, 'end'))) {
         await callControl(page, 'waitForLayout');
         await visitScene({ name: `${name}-end`, variantName, cdpSession });
       }
     }
-    await applyVariant(page, cdpSession, 'large-light');
+    if ((variantNames.at(-1) ?? DEFAULT_VARIANT) !== DEFAULT_VARIANT)
+      await applyVariant(page, cdpSession, DEFAULT_VARIANT);
   }
 
-  await applyVariant(page, cdpSession, 'large-light');
+  await applyVariant(page, cdpSession, DEFAULT_VARIANT);
   await group.run({ page, capture });
 }
 

@@ -12,20 +12,38 @@ const DEVICES = {
 export const VARIANTS = {
   'large-light': { ...DEVICES.large, colorScheme: 'light', fontScale: 1 },
   'large-dark': { ...DEVICES.large, colorScheme: 'dark', fontScale: 1 },
-  'tablet-dark': { ...DEVICES.tablet, colorScheme: 'dark', fontScale: 1 },
-  'small-dark': { ...DEVICES.small, colorScheme: 'dark', fontScale: 1 },
-  'small-light': { ...DEVICES.small, colorScheme: 'light', fontScale: 1 },
-  'tablet-light': { ...DEVICES.tablet, colorScheme: 'light', fontScale: 1 },
-  'small-text200': { ...DEVICES.small, colorScheme: 'light', fontScale: 2 },
   'large-text200': { ...DEVICES.large, colorScheme: 'light', fontScale: 2 },
+  'small-text200': { ...DEVICES.small, colorScheme: 'light', fontScale: 2 },
+  'small-light': { ...DEVICES.small, colorScheme: 'light', fontScale: 1 },
+  'small-dark': { ...DEVICES.small, colorScheme: 'dark', fontScale: 1 },
+  'tablet-dark': { ...DEVICES.tablet, colorScheme: 'dark', fontScale: 1 },
+  'tablet-light': { ...DEVICES.tablet, colorScheme: 'light', fontScale: 1 },
 } as const;
 
 export type VariantName = keyof typeof VARIANTS;
 export const VARIANT_NAMES = Object.keys(VARIANTS) as VariantName[];
 
+/** Less than the height of any sheet. */
+const RESIZE_STEP = 160;
+
+/** A sheet closes when the window's bottom edge jumps above it, so the window shrinks in steps. */
+async function shrinkWindowUnderSheet(page: Page, targetHeight: number): Promise<void> {
+  const { width, height } = page.viewportSize() ?? DEVICES.large.viewport;
+  if (height <= targetHeight || (await page.getByRole('dialog').count()) === 0) return;
+  for (
+    let stepHeight = height - RESIZE_STEP;
+    stepHeight > targetHeight;
+    stepHeight -= RESIZE_STEP
+  ) {
+    await page.setViewportSize({ width, height: stepHeight });
+    await callControl(page, 'waitForLayout');
+  }
+}
+
 /** Changes the simulated phone in place and waits for the app to follow. */
 export async function applyVariant(page: Page, cdpSession: CDPSession, name: VariantName) {
   const { viewport, insets, colorScheme, fontScale } = VARIANTS[name];
+  await shrinkWindowUnderSheet(page, viewport.height);
   await Promise.all([
     page.setViewportSize(viewport),
     page.emulateMedia({ colorScheme }),

@@ -15,6 +15,9 @@ import { controlClock, timeControls } from './time';
 /** The app's caches do not see the new rows until the page is reloaded. */
 async function addStudents(platform: Platform, samples: SampleStudent[]): Promise<void> {
   const services = await openServices(platform);
+  // A journal file makes each of the many transactions slow in a browser.
+  await services.database.run('PRAGMA journal_mode = MEMORY');
+  await services.database.run('PRAGMA synchronous = OFF');
   for (const sample of samples) await addSampleStudent(services, sample);
 }
 

@@ -12,7 +12,7 @@ import {
   startLevel,
 } from '../../driver/drill';
 import { getButton, tapButton, waitForHeading, waitForText } from '../../driver/elements';
-import { openStudent, openTab } from '../../driver/navigation';
+import { goBack, openStudent, openTab } from '../../driver/navigation';
 import { captureInfoPage, type SceneContext, type SceneGroup } from '../scene';
 import { LONG_NAME, seedStudents } from './students';
 
@@ -83,6 +83,15 @@ async function visitRecording({ page, capture }: SceneContext, audience: Audienc
   await capture(`drill-${audience}-recorded`);
 }
 
+async function visitDeniedMicrophone({ page, capture }: SceneContext, audience: Audience) {
+  await page.context().clearPermissions();
+  // An empty grant denies every permission.
+  await page.context().grantPermissions([]);
+  await startLevel(page, 'sentence');
+  await waitForText(page, 'Microphone is off');
+  await capture(`drill-${audience}-microphone-denied`);
+}
+
 export const childDrillScenes: SceneGroup = {
   query: { packs: 'R' },
   async run(context) {
@@ -110,24 +119,21 @@ export const childDrillScenes: SceneGroup = {
     await callControl(page, 'advanceClock', SESSION_MS);
     await waitForText(page, 'Last one');
     await capture('drill-child-time-up');
+    await leaveDrill(context);
+    await visitDeniedMicrophone(context, 'child');
   },
 };
 
 export const adultDrillScenes: SceneGroup = {
   query: { packs: 'R' },
   async run(context) {
-    const { page, capture } = context;
+    const { page } = context;
     await seedStudents(page, [{ name: LONG_NAME, audience: 'adult' }]);
     await openStudent(page, LONG_NAME);
     await visitListeningDrills(context, 'adult');
     await visitSpeakingDrills(context, 'adult');
     await leaveDrill(context);
-
-    await page.context().clearPermissions();
-    await page.context().grantPermissions([]);
-    await startLevel(page, 'sentence');
-    await waitForText(page, 'Microphone is off');
-    await capture('drill-adult-microphone-denied');
+    await visitDeniedMicrophone(context, 'adult');
   },
 };
 
@@ -138,7 +144,9 @@ export const selfDrillScenes: SceneGroup = {
     await capture('home-self', { includesEnd: true });
     await openTab(page, 'Settings');
     await page.getByRole('switch', { name: 'Keep recordings' }).click();
-    await openStudent(page, 'Mei');
+    await openTab(page, 'Home');
+    await tapButton(page, 'My levels');
+    await getButton(page, 'Change level').waitFor();
     await capture('student-self');
     await visitListeningDrills(context, 'self');
     await visitSpeakingDrills(context, 'self');
@@ -155,5 +163,7 @@ export const selfDrillScenes: SceneGroup = {
     await saveSession(page);
     await tapButton(page, /^Word Initial, Today/);
     await capture('session-recording', { subject: getButton(page, /^Play the recording/) });
+    await goBack(page);
+    await visitDeniedMicrophone(context, 'self');
   },
 };

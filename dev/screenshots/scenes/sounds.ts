@@ -8,7 +8,7 @@ const STUDENT_NAMES = { R: 'Ava T.', S: 'Mateo R.', L: 'Zoë K.' };
 
 /** The screens whose colors and content differ between the three sounds. */
 export const soundScenes: SceneGroup = {
-  query: { samples: 'caseload' },
+  query: { packs: 'R,S,L', samples: 'caseload' },
   async run({ page, capture }) {
     await callControl(page, 'setPlaybackMode', 'instant');
     await capture('home-all-sounds');

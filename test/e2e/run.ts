@@ -1,0 +1,33 @@
+import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { run } from 'node:test';
+import { spec } from 'node:test/reporters';
+
+import { buildApp, withEnvironment } from '../../dev/driver/environment';
+import { runCommand } from '../../tools/content/command-line';
+
+const FILE_TIMEOUT_MS = 900_000;
+
+// Usage: npm run test:e2e -- [part of a file name...]
+runCommand(async () => {
+  const filters = process.argv.slice(2);
+  const files = readdirSync(__dirname)
+    .filter((name) => name.endsWith('.e2e.ts'))
+    .filter((name) => filters.length === 0 || filters.some((filter) => name.includes(filter)))
+    .map((name) => path.join(__dirname, name));
+  if (files.length === 0) throw new Error(`No *.e2e.ts file matches ${filters.join(', ')}`);
+
+  await withEnvironment(await buildApp(), async (environment) => {
+    process.env.E2E_ENVIRONMENT = JSON.stringify(environment);
+    // A test spends much of its time waiting for the double-tap guard and for audio.
+    const events = run({
+      files,
+      concurrency: availableParallelism() + 1,
+      timeout: FILE_TIMEOUT_MS,
+    });
+    events.on('test:fail', () => (process.exitCode = 1));
+    await pipeline(events, new spec(), process.stdout);
+  });
+});
