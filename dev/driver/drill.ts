@@ -20,7 +20,7 @@ export const SCORE_LABELS: Record<Score, string> = {
 };
 
 /** Longer than the shortest take that the recorder accepts. */
-const TAKE_DURATION_MS = 1000;
+const TAKE_DURATION_MS = 1500;
 
 const SUMMARY_EXIT_NAME = /^(Discard|Done)$/;
 
@@ -98,8 +98,9 @@ export async function answerDiscrimination(page: Page, moduleId: ModuleId, score
 }
 
 export async function recordTake(page: Page): Promise<void> {
+  const takeCount = await callControl(page, 'getStartedTakeCount');
   await tapButton(page, 'Record');
-  await getButton(page, 'Stop').waitFor();
+  await page.waitForFunction((count) => driverControls.getStartedTakeCount() > count, takeCount);
   await sleep(TAKE_DURATION_MS);
   await tapButton(page, 'Stop');
   await getButton(page, 'Record').waitFor();

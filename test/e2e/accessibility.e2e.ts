@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
 import { getButton } from '../../dev/driver/elements';
@@ -9,20 +8,8 @@ import { visitScenes } from '../../dev/screenshots/scene';
 import { GROUP_NAMES, SCENE_GROUPS } from '../../dev/screenshots/scenes';
 import { VARIANTS, type VariantName } from '../../dev/screenshots/variants';
 import { testApp } from './app-fixture';
+import { listLowContrastText, listUnnamedControls } from './axe-checks';
 
-const NAME_RULE_IDS = [
-  'aria-command-name',
-  'aria-dialog-name',
-  'aria-input-field-name',
-  'aria-progressbar-name',
-  'aria-tab-name',
-  'aria-toggle-field-name',
-  'button-name',
-  'label',
-  'link-name',
-  'role-img-alt',
-];
-const CONTRAST_RULE_ID = 'color-contrast';
 const DRILL_BUTTON_NAME = /^(Correct|Almost|Incorrect|Not correct|Finish)$/;
 /** The info page that has every kind of section. */
 const INFO_SCENE_NAME = 'info-word-child';
@@ -30,22 +17,6 @@ const INFO_SCENE_NAME = 'info-word-child';
 const TESTED_GROUP_NAMES = GROUP_NAMES.filter((name) => name !== 'sounds');
 /** The crash scene renders an error log entry that has no date. */
 const CRASH_SCENE_ERROR = /Invalid time value/;
-
-async function listAxeViolations(page: Page, ruleIds: string[]): Promise<string[]> {
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
-  return page.evaluate(async (runOnly) => {
-    const pageAxe = Reflect.get(globalThis, 'axe') as typeof axe;
-    const { violations } = await pageAxe.run({
-      runOnly,
-      resultTypes: ['violations'],
-      selectors: false,
-      preload: false,
-    });
-    return violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, any }) => `${id}: ${any[0]?.message ?? ''} ${html}`),
-    );
-  }, ruleIds);
-}
 
 async function listClippedButtons(page: Page): Promise<string[]> {
   const { viewport, insets } = VARIANTS['small-light'];
@@ -68,8 +39,11 @@ async function listClippedButtons(page: Page): Promise<string[]> {
 }
 
 const CHECKS = {
-  'large-light': (page: Page) => listAxeViolations(page, [...NAME_RULE_IDS, CONTRAST_RULE_ID]),
-  'large-dark': (page: Page) => listAxeViolations(page, [CONTRAST_RULE_ID]),
+  'large-light': async (page: Page) => [
+    ...(await listUnnamedControls(page)),
+    ...(await listLowContrastText(page)),
+  ],
+  'large-dark': listLowContrastText,
   'small-light': listClippedButtons,
 };
 

@@ -1,5 +1,4 @@
 import { readdirSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { run } from 'node:test';
@@ -8,6 +7,8 @@ import { spec } from 'node:test/reporters';
 import { buildApp, withEnvironment } from '../../dev/driver/environment';
 import { runCommand } from '../../tools/content/command-line';
 
+/** More than two cores' worth, because a test often waits for the double-tap guard or for audio. */
+const FILE_CONCURRENCY = 4;
 const FILE_TIMEOUT_MS = 900_000;
 
 // Usage: npm run test:e2e -- [part of a file name...]
@@ -21,10 +22,9 @@ runCommand(async () => {
 
   await withEnvironment(await buildApp(), async (environment) => {
     process.env.E2E_ENVIRONMENT = JSON.stringify(environment);
-    // A test spends much of its time waiting for the double-tap guard and for audio.
     const events = run({
       files,
-      concurrency: availableParallelism() + 1,
+      concurrency: FILE_CONCURRENCY,
       timeout: FILE_TIMEOUT_MS,
     });
     events.on('test:fail', () => (process.exitCode = 1));

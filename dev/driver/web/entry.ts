@@ -1,4 +1,5 @@
 import { createElement, useState } from 'react';
+import { TextInput } from 'react-native';
 
 import { App } from '@/App';
 import type { Platform } from '@/services/platform';
@@ -10,7 +11,11 @@ import { injectFaults, setFaults } from './faults';
 import { applyTextScale, setFontScale } from './font-scale';
 import { waitForStableLayout } from './layout';
 import { controlPlayback, playbackControls } from './playback';
+import { observeRecorder, recorderControls } from './recorder';
 import { controlClock, timeControls } from './time';
+
+// The sheet's text input calls this on blur, and react-native-web has only its older name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 /** The app's caches do not see the new rows until the page is reloaded. */
 async function addStudents(platform: Platform, samples: SampleStudent[]): Promise<void> {
@@ -24,6 +29,7 @@ async function addStudents(platform: Platform, samples: SampleStudent[]): Promis
 function createControls(platform: Platform) {
   return {
     ...playbackControls,
+    ...recorderControls,
     ...timeControls,
     setFaults,
     setFontScale,
@@ -46,6 +52,7 @@ function ControlledApp({ platform }: { platform: Platform }) {
     return injectFaults({
       ...platform,
       playback: controlPlayback(platform.playback),
+      recorder: observeRecorder(platform.recorder),
       clock: controlClock(platform.clock),
     });
   });

@@ -1,5 +1,5 @@
 const STABLE_FRAME_COUNT = 4;
-const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 30_000;
 
 function hasPendingContent(): boolean {
   const isAnimating = document
