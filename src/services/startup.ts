@@ -18,7 +18,7 @@ import { deleteOrphanRecordings } from './recordings';
 import type { Services } from './services';
 
 export { setDamagedDatabaseAside } from './database/damaged-database';
-export { DatabaseOpenError } from './database/open-database';
+export { closeIfCorrupt, DatabaseOpenError } from './database/open-database';
 
 /** A kill during a student's deletion can leave resume positions in AsyncStorage. */
 async function deleteOrphanResumePositions({ database, resumeStore }: Services): Promise<void> {

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getScalar } from '@/services/database/database';
+
 import {
   countRows,
   killAndRelaunchApp,
@@ -8,7 +10,7 @@ import {
   pressBackButton,
   takeConsoleMessages,
 } from '../support/app-driver';
-import { createDevice, failStatements } from '../support/device-setup';
+import { createDevice, failStatements, seedStudent } from '../support/device-setup';
 import {
   endSession,
   getRunningCount,
@@ -17,7 +19,9 @@ import {
   scoreTrials,
   STUDENT_ROW,
 } from '../support/drill-actions';
-import { getButton, getHeading, press, queryButton } from '../support/user-actions';
+import { getButton, getHeading, openTab, press, queryButton } from '../support/user-actions';
+
+const PAGE_BYTES = 4096;
 
 describe('the summary', () => {
   test('a session with no score offers only Discard', async () => {
@@ -143,6 +147,20 @@ describe('a failure of the whole app', () => {
 
     await press('Start over with no records', 'Start over');
     expect(getButton('Download the R sound')).toBeOnTheScreen();
+    expect(device.files.listAllPaths('documents/damaged/')).toHaveLength(1);
+  });
+
+  test('damage that launch does not read is reported by the first screen that reads it', async () => {
+    const device = await createDevice();
+    await seedStudent(device, { correctCounts: [18] });
+    const rootPageSql = `SELECT rootpage FROM sqlite_schema WHERE name = 'TrialResponse'`;
+    const pageOffset = ((await getScalar(device.database, rootPageSql)) - 1) * PAGE_BYTES;
+    device.sqlEngine.closeDatabase();
+    device.sqlEngine.databaseBytes.fill(7, pageOffset, pageOffset + PAGE_BYTES);
+    await launchApp(device);
+
+    await openTab('Progress');
+    await press('Start over with no records', 'Start over');
     expect(device.files.listAllPaths('documents/damaged/')).toHaveLength(1);
   });
 

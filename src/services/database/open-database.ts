@@ -1,14 +1,17 @@
 import { getErrorMessage } from '../error-log';
 import type { SqlConnection, SqlEngine } from '../platform';
-import { getScalar, readFileHeader, withTransaction } from './database';
+import { getScalar, readFileHeader, withTransaction, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 import { isCorruptionError, isSchemaMismatchError } from './sqlite-errors';
 
 /** "FFDB" in ASCII. */
 export const DATABASE_APPLICATION_ID = 0x46464442;
 
-/** No screen loads without these. Checking TrialResponse would slow launch as history grows. */
-const CHECKED_TABLE_NAMES = ['ModulePack', 'Student', 'LevelStatus', 'Session', 'Draft'];
+/** Each fails on a damaged table. Reading all of the history would slow launch as it grows. */
+const LAUNCH_CHECKS = [
+  ...['ModulePack', 'Student', 'LevelStatus', 'Draft'].map((name) => `PRAGMA quick_check(${name})`),
+  `SELECT 'ok', (SELECT id FROM Session LIMIT 1)`,
+];
 
 export type DatabaseOpenFailure = 'corrupt' | 'newerVersion' | 'unavailable';
 
@@ -60,16 +63,27 @@ export async function migrateDatabase(
   }
 }
 
-async function assertTableIntact(connection: SqlConnection, tableName: string): Promise<void> {
-  const result = await getScalar<string>(connection, `PRAGMA quick_check(${tableName})`).catch(
-    (error: unknown) => {
-      if (isSchemaMismatchError(error)) return getErrorMessage(error);
-      throw error;
-    },
-  );
-  if (result !== 'ok') {
-    throw new DatabaseOpenError('corrupt', `quick_check of table ${tableName} failed: ${result}`);
-  }
+/** Returns null when `sql` yields "ok", and otherwise SQLite's description of the damage. */
+async function findDamage(connection: SqlConnection, sql: string): Promise<string | null> {
+  const result = await getScalar<string>(connection, sql).catch((error: unknown) => {
+    if (isSchemaMismatchError(error) || isCorruptionError(error)) return getErrorMessage(error);
+    throw error;
+  });
+  return result === 'ok' ? null : result;
+}
+
+/**
+ * Closes the database and returns true when it is the corrupt file behind `error`. The whole file is
+ * checked first, because a damaged backup raises the same error.
+ */
+export async function closeIfCorrupt(database: Database, error: unknown): Promise<boolean> {
+  const cause = error instanceof Error ? error.cause : undefined;
+  if (!isCorruptionError(error) && !isCorruptionError(cause)) return false;
+  return database.runExclusive(async (connection) => {
+    const isCorrupt = (await findDamage(connection, 'PRAGMA main.quick_check(1)')) !== null;
+    if (isCorrupt) await connection.close();
+    return isCorrupt;
+  });
 }
 
 /** Opens, configures and migrates the database, then calls `task`. Closes it on any failure. */
@@ -82,7 +96,10 @@ export async function openDatabase<Result>(
     connection = await sqlEngine.openDatabase();
     await connection.execute('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     await migrateDatabase(connection, MIGRATIONS);
-    for (const tableName of CHECKED_TABLE_NAMES) await assertTableIntact(connection, tableName);
+    for (const sql of LAUNCH_CHECKS) {
+      const damage = await findDamage(connection, sql);
+      if (damage !== null) throw new DatabaseOpenError('corrupt', `${sql} failed: ${damage}`);
+    }
     return await task(connection);
   } catch (error) {
     // A failure to close must not replace the error that names the cause.
