@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from '@/App';
@@ -10,4 +11,6 @@ if (!packUrl) {
 }
 const platform = createDevicePlatform(packUrl);
 
+// The app hides the splash screen once its fonts and data are loaded.
+void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { platform }));

@@ -3,20 +3,21 @@ import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationProvider } from '@/components/ui/ConfirmationProvider';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { FlashHost } from '@/components/ui/FlashHost';
+import { SheetHost } from '@/components/ui/SheetHost';
+import { FontScaleContext } from '@/components/ui/Typography';
 import { useLaunch } from '@/hooks/useLaunch';
 import { ServicesContext } from '@/hooks/useServices';
 import { ThemeContext, THEMES } from '@/hooks/useTheme';
@@ -51,9 +52,9 @@ function AppContent({ platform }: { platform: Platform }) {
     >
       <ServicesContext value={state.services}>
         <QueryClientProvider client={state.queryClient}>
-          <BottomSheetModalProvider>
+          <SheetHost>
             <RootNavigator drafts={state.drafts} />
-          </BottomSheetModalProvider>
+          </SheetHost>
         </QueryClientProvider>
       </ServicesContext>
     </CrashBoundary>
@@ -62,20 +63,23 @@ function AppContent({ platform }: { platform: Platform }) {
 
 export function App({ platform }: { platform: Platform }) {
   const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const { fontScale } = useWindowDimensions();
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.page);
   }, [theme]);
   return (
     <ThemeContext value={theme}>
-      <GestureHandlerRootView style={theme.tw`flex-1 bg-page`}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar style="auto" />
-          <ConfirmationProvider>
-            <AppContent platform={platform} />
-          </ConfirmationProvider>
-          <FlashHost />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <FontScaleContext value={fontScale}>
+        <GestureHandlerRootView style={theme.tw`flex-1 bg-page`}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StatusBar style="auto" />
+            <ConfirmationProvider>
+              <AppContent platform={platform} />
+            </ConfirmationProvider>
+            <FlashHost />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </FontScaleContext>
     </ThemeContext>
   );
 }

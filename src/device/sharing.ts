@@ -1,17 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Dimensions, Share } from 'react-native';
+import { Dimensions, Platform, Share } from 'react-native';
 
 import type { PickedFile, SharingAdapter } from '@/services/platform';
 
 import { getFileUri, moveFile, prepareFile } from './file-store';
+
+const PICKER_DISMISSAL_MS = 500;
 
 async function pickFile(): Promise<PickedFile | null> {
   // A copy would be made before the caller can refuse an oversized file.
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   const asset = assets?.[0];
   if (!asset) return null;
+  // iOS refuses to present the confirmation dialog while the picker is still closing.
+  if (Platform.OS === 'ios')
+    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
   return {
     sizeBytes: asset.size ?? new File(asset.uri).size,
     copyTo: (destination) =>

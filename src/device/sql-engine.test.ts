@@ -20,7 +20,7 @@ it('sends every statement to the one connection that it opened', async () => {
   expect(await connection.getAll('SELECT')).toEqual([{ id: 1 }]);
   await connection.close();
 
-  expect(openDatabaseAsync.mock.calls).toEqual([['fivefinch.db']]);
+  expect(openDatabaseAsync.mock.calls).toEqual([['fivefinch.db', { useNewConnection: true }]]);
   expect(database.execAsync).toHaveBeenCalledWith('BEGIN');
   expect(database.runAsync).toHaveBeenCalledWith('DELETE ?', ['a']);
   expect(database.getAllAsync).toHaveBeenCalledWith('SELECT', []);

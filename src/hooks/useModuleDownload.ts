@@ -30,10 +30,14 @@ async function downloadPack(services: Services, moduleId: ModuleId): Promise<voi
   const controller = new AbortController();
   const onProgress = (fraction: number) => setActiveDownload(moduleId, { controller, fraction });
   onProgress(0);
+  // The system suspends the app, and its requests, when the screen locks.
+  const releaseScreen = services.system.keepScreenAwake();
   try {
     await installPack(services, moduleId, { signal: controller.signal, onProgress });
   } catch (error) {
     if (!controller.signal.aborted) throw error;
+  } finally {
+    releaseScreen();
   }
 }
 

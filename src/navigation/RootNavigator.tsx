@@ -31,6 +31,9 @@ import type { StackParamList } from './types';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// From iOS 26 a swipe anywhere goes back by default, which would cancel a score tap that slides.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   return {
     ...DefaultTheme,
@@ -62,7 +65,7 @@ export function RootNavigator({ drafts }: { drafts: SessionSnapshot[] }) {
       initialState={{ routes: initialRoutes }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {isHomeReachable ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -56,6 +56,6 @@ export function enterText(label: string, text: string): Promise<void> {
 }
 
 export function moveSlider(label: string, value: number): Promise<void> {
-  const slider = screen.getByLabelText(label);
+  const slider = screen.getByTestId(label, { includeHiddenElements: true });
   return performAction(() => fireEvent(slider, 'slidingComplete', value));
 }

@@ -41,7 +41,7 @@ function PictureCardContent({ session: { pack, stimulus } }: CardContentProps) {
 
 function TextCardContent({ session: { pack, stimulus }, placementCue }: CardContentProps) {
   const { tw } = useTheme();
-  const { isCompact, isTablet } = useDrillLayout();
+  const { isCompact, isTablet, hasCueSpace } = useDrillLayout();
   const isSingleWord = !stimulus.text.includes(' ');
   return (
     <View
@@ -63,7 +63,7 @@ function TextCardContent({ session: { pack, stimulus }, placementCue }: CardCont
         </PastelTile>
       </View>
       <StimulusText stimulus={stimulus} isCentered={isSingleWord} />
-      {placementCue !== undefined && !isCompact && (
+      {placementCue !== undefined && hasCueSpace && (
         <Typography
           variant={isTablet ? 'body' : 'small'}
           tone="secondary"

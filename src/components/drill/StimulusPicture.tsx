@@ -19,6 +19,8 @@ export function StimulusPicture({ pack, stimulus, style, testID }: StimulusPictu
     <Image
       testID={testID}
       source={{ uri: getPackFileUri(services, pack, stimulus.imagePath) }}
+      // Otherwise a picture that fails to load leaves the previous one on screen.
+      recyclingKey={stimulus.imagePath}
       alt=""
       contentFit="contain"
       cachePolicy="memory"

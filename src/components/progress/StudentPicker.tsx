@@ -28,7 +28,7 @@ interface StudentPickerProps {
   onChange: (key: HistoryKey) => void;
 }
 
-function StudentPickerSheet({
+function StudentPickerForm({
   entries,
   selectedEntry,
   moduleId,
@@ -45,7 +45,7 @@ function StudentPickerSheet({
   }
 
   return (
-    <Sheet label="Choose whose progress to show" onClose={onClose}>
+    <>
       <Section title="Sound">
         <ModuleSwitch
           value={moduleId}
@@ -90,7 +90,7 @@ function StudentPickerSheet({
           >{`Search to find ${hiddenCount} more.`}</Typography>
         )}
       </Section>
-    </Sheet>
+    </>
   );
 }
 
@@ -98,6 +98,7 @@ export function StudentPicker(props: StudentPickerProps) {
   const { tw } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { selectedEntry, moduleId } = props;
+  const closeSheet = () => setIsSheetOpen(false);
   return (
     <>
       <PressableSurface
@@ -121,7 +122,11 @@ export function StudentPicker(props: StudentPickerProps) {
         >{`${moduleId} sound`}</Typography>
         <Icon name="chevron-down" size={18} />
       </PressableSurface>
-      {isSheetOpen && <StudentPickerSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <Sheet label="Choose whose progress to show" onClose={closeSheet}>
+          <StudentPickerForm {...props} onClose={closeSheet} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -38,7 +38,7 @@ interface SessionSetupSheetProps {
   onClose: () => void;
 }
 
-export function SessionSetupSheet({ target, onStart, onClose }: SessionSetupSheetProps) {
+function SessionSetupForm({ target, onStart }: Omit<SessionSetupSheetProps, 'onClose'>) {
   const { tw } = useTheme();
   const services = useServices();
   const { student, moduleId, stepId } = target;
@@ -67,7 +67,7 @@ export function SessionSetupSheet({ target, onStart, onClose }: SessionSetupShee
   }
 
   return (
-    <Sheet label="Session length" onClose={onClose}>
+    <>
       <View style={tw`flex-row items-center gap-3`}>
         <PastelTile moduleId={moduleId} style={tw`h-13 w-13 rounded-[14px]`}>
           {pack && firstStimulus && (
@@ -123,6 +123,14 @@ export function SessionSetupSheet({ target, onStart, onClose }: SessionSetupShee
           onPress={startSession}
         />
       )}
+    </>
+  );
+}
+
+export function SessionSetupSheet({ onClose, ...formProps }: SessionSetupSheetProps) {
+  return (
+    <Sheet label="Session length" onClose={onClose}>
+      <SessionSetupForm {...formProps} />
     </Sheet>
   );
 }

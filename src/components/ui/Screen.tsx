@@ -49,7 +49,13 @@ export function Screen({ header, footer, background = 'page', children }: Screen
 export function ScreenScroll({ hero, children }: { hero?: ReactNode; children: ReactNode }) {
   const { tw } = useTheme();
   return (
-    <ScrollView style={tw`flex-1`} keyboardShouldPersistTaps="handled" bounces={!hero} tabIndex={0}>
+    <ScrollView
+      style={tw`flex-1`}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      bounces={!hero}
+      tabIndex={0}
+    >
       {hero}
       <View style={tw`${COLUMN_CLASSES} gap-3.5 pb-6 ${hero ? 'pt-4' : 'pt-1'}`}>{children}</View>
     </ScrollView>

@@ -6,12 +6,13 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_MS } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
+import { registerOpenSheet } from '@/store/sheet-store';
 
 import { MAX_COLUMN_WIDTH } from './Screen';
 
@@ -58,7 +59,10 @@ interface SheetProps {
   label: string;
   /** Called when the user dismisses the sheet; the parent then stops rendering it. */
   onClose: () => void;
-  /** Rendered in a portal above the navigator, so navigation hooks do not work inside. */
+  /**
+   * Rendered in a portal above the navigator, so navigation hooks do not work inside.
+   * The portal updates one render late, so keep the state of a text field in a child.
+   */
   children: ReactNode;
 }
 
@@ -74,10 +78,17 @@ export function Sheet({ label, onClose, children }: SheetProps) {
 
   useEffect(() => {
     isMountedRef.current = true;
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    // The sheet moves only for a keyboard that one of its own fields opened.
+    Keyboard.dismiss();
+    modal?.present();
+    const unregisterSheet = registerOpenSheet();
     const releaseBackButton = system.interceptBackButton(() => closeSheet());
     return () => {
       isMountedRef.current = false;
+      // An unmount alone leaves a sheet on screen when it has not finished opening.
+      modal?.dismiss();
+      unregisterSheet();
       releaseBackButton();
     };
   }, [system]);

@@ -44,6 +44,8 @@ export function TextField({
         {...{ ref: inputRef }}
         aria-label={label}
         maxFontSizeMultiplier={2}
+        // iOS keeps a multiline field above the keyboard only when the page scrolls in its place.
+        scrollEnabled={inputProps.multiline ? false : undefined}
         placeholderTextColor={colors.secondary}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         onFocus={() => setIsFocused(true)}

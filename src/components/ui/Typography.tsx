@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -34,6 +34,9 @@ const VARIANT_SCALE_LIMITS: Partial<Record<keyof typeof VARIANT_CLASSES, number>
 /** The largest system text scale that text below the provider follows. */
 export const TextScaleLimitContext = createContext(2);
 
+/** The system text scale, read once at the root. */
+export const FontScaleContext = createContext(1);
+
 export interface TypographyProps extends TextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: ColorToken;
@@ -41,29 +44,32 @@ export interface TypographyProps extends TextProps {
   isTabular?: boolean;
 }
 
+/** Scales text itself: Android applies `maxFontSizeMultiplier` to the font size but not the line height. */
 export function Typography({
   variant = 'body',
   tone = 'ink',
   isCentered,
   isTabular,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TypographyProps) {
   const { tw, colors } = useTheme();
-  const scaleLimit = useContext(TextScaleLimitContext);
+  const contextLimit = useContext(TextScaleLimitContext);
+  const scaleLimit =
+    maxFontSizeMultiplier ?? Math.min(contextLimit, VARIANT_SCALE_LIMITS[variant] ?? contextLimit);
+  const scale = Math.min(useContext(FontScaleContext), scaleLimit);
+  const textStyle = StyleSheet.flatten<TextStyle>([
+    tw.style(VARIANT_CLASSES[variant], isCentered && 'text-center', isTabular && 'tabular-nums'),
+    { color: colors[tone] },
+    style,
+  ]);
+  const { fontSize = 0, lineHeight = 0 } = textStyle;
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(scaleLimit, VARIANT_SCALE_LIMITS[variant] ?? scaleLimit)}
       {...textProps}
-      style={[
-        tw.style(
-          VARIANT_CLASSES[variant],
-          isCentered && 'text-center',
-          isTabular && 'tabular-nums',
-        ),
-        { color: colors[tone] },
-        style,
-      ]}
+      allowFontScaling={false}
+      style={{ ...textStyle, fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
     />
   );
 }

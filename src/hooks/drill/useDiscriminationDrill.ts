@@ -30,7 +30,7 @@ export function useDiscriminationDrill(session: DrillSession) {
       .map((version) => ({
         ...audio.getModelClip(version),
         delayMs: CONTRAST_PAUSE_MS,
-        cueText: version.isErrorVariant ? 'Not correct' : 'Correct',
+        cueText: version.isErrorVariant ? 'With the mistake' : 'The right way',
       }));
     return audio.playClips(clips);
   });

@@ -8,6 +8,9 @@ import { useClipPlayer } from '../useClipPlayer';
 import { useSetting } from '../useSettings';
 import type { DrillSession } from './useDrillSession';
 
+/** A sustained S is harsh at the level of speech; this puts the clip about 8 dB below it. */
+const ISOLATED_S_GAIN = 0.53;
+
 export interface CuedClip extends Clip {
   /** Shown on the card while the clip and the silence before it last. */
   cueText?: string;
@@ -46,7 +49,12 @@ export function useDrillAudio(session: DrillSession) {
   }
 
   function getModelClip(stimulus: Stimulus = session.stimulus): Clip {
-    return { uri: session.getFileUri(stimulus.audioPath), volume, stimulusId: stimulus.id };
+    const gain = stimulus.level === 'isolation' && stimulus.moduleId === 'S' ? ISOLATED_S_GAIN : 1;
+    return {
+      uri: session.getFileUri(stimulus.audioPath),
+      volume: volume * gain,
+      stimulusId: stimulus.id,
+    };
   }
 
   return {
