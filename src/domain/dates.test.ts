@@ -21,7 +21,8 @@ it.each([
   ['2026-03-11T00:01', 'Yesterday'],
   ['2026-03-12T00:01', 'Mar 10'],
   ['2026-03-09T12:00', 'Mar 10'],
-  ['2027-01-01T12:00', 'Mar 10, 2026'],
+  ['2027-01-04T12:00', 'Mar 10'],
+  ['2027-01-05T12:00', 'Mar 10, 2026'],
 ])('labels a session of March 10 at local time %s as %s', (localTime, expectedText) => {
   expect(formatRelativeDate(createEveningSession(-420), Date.parse(localTime))).toBe(expectedText);
 });

@@ -5,6 +5,9 @@ import { parseISO } from 'date-fns/parseISO';
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 
+/** Covers a school year, within which a month and day are unambiguous. */
+const MAX_DAYS_WITHOUT_YEAR = 300;
+
 export interface SessionStart {
   startedAt: number;
   utcOffsetMinutes: number;
@@ -22,8 +25,8 @@ export function getSessionDay(session: SessionStart): Date {
 }
 
 export function formatShortDate(session: SessionStart, nowMs: number): string {
-  const day = getSessionDay(session);
-  return format(day, day.getFullYear() === new Date(nowMs).getFullYear() ? 'MMM d' : 'MMM d, yyyy');
+  const isRecent = Math.abs(countDaysSince(session, nowMs)) <= MAX_DAYS_WITHOUT_YEAR;
+  return format(getSessionDay(session), isRecent ? 'MMM d' : 'MMM d, yyyy');
 }
 
 export function formatLongDate(session: SessionStart): string {

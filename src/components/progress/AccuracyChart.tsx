@@ -13,7 +13,7 @@ import { useCurrentHour } from '@/hooks/useCurrentHour';
 import { useTheme } from '@/hooks/useTheme';
 
 const HEIGHT = 168;
-const PADDING = { top: 10, bottom: 8, left: 32, right: 0 };
+const PADDING = { top: 10, bottom: 8, left: 32, right: 4 };
 /** The page gutter and the card's padding and border, on both sides. */
 const CARD_INSET = 74;
 const DENSE_POINT_COUNT = 15;

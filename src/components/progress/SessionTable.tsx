@@ -1,8 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { LIMITED_TEXT_SCALE, Typography, type TypographyProps } from '@/components/ui/Typography';
+import { Typography, type TypographyProps } from '@/components/ui/Typography';
 import { formatAccuracy, meetsThreshold } from '@/domain/accuracy';
 import { formatShortDate } from '@/domain/dates';
 import type { SavedSession } from '@/domain/session';
@@ -11,6 +11,9 @@ import { STEPS } from '@/domain/steps';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCurrentHour } from '@/hooks/useCurrentHour';
 import { useTheme } from '@/hooks/useTheme';
+
+/** The screen width at which unscaled text fills the four columns. */
+const TABLE_BASE_WIDTH = 320;
 
 const COLUMN_CLASSES = {
   date: 'flex-3',
@@ -21,10 +24,11 @@ const COLUMN_CLASSES = {
 
 function Cell({ column, ...textProps }: TypographyProps & { column: keyof typeof COLUMN_CLASSES }) {
   const { tw } = useTheme();
+  const cellScaleLimit = useWindowDimensions().width / TABLE_BASE_WIDTH;
   return (
     <Typography
       variant="small"
-      maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+      maxFontSizeMultiplier={cellScaleLimit}
       {...textProps}
       style={tw`${COLUMN_CLASSES[column]}`}
     />
