@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement, type ComponentType } from 'react';
+import { TextInput } from 'react-native';
 
 import { getErrorMessage } from '@/services/error-log';
 import type { Platform } from '@/services/platform';
@@ -9,6 +10,9 @@ import { previewOptionsSchema, SINGLE_USE_OPTION_NAMES, type PreviewOptions } fr
 import { PACK_SOURCE_FACTORIES } from './pack-sources';
 import { createWebPlatform } from './platform';
 import { seedData } from './seed-data';
+
+// The sheet's text input calls this on blur, and react-native-web has only its older name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 declare global {
   /** The running app's platform, for scripts that drive the page. */

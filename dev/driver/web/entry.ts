@@ -1,5 +1,4 @@
 import { createElement, useState } from 'react';
-import { TextInput } from 'react-native';
 
 import { App } from '@/App';
 import type { Platform } from '@/services/platform';
@@ -13,9 +12,6 @@ import { waitForStableLayout } from './layout';
 import { controlPlayback, playbackControls } from './playback';
 import { observeRecorder, recorderControls } from './recorder';
 import { controlClock, timeControls } from './time';
-
-// The sheet's text input calls this on blur, and react-native-web has only its older name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 /** The app's caches do not see the new rows until the page is reloaded. */
 async function addStudents(platform: Platform, samples: SampleStudent[]): Promise<void> {
