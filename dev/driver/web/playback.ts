@@ -1,7 +1,7 @@
 import type { PlaybackAdapter, PlaybackResult } from '@/services/platform';
 
-/** `real` and `fast` play the file. A `manual` clip lasts until `finishClip` is called. */
-export type PlaybackMode = 'real' | 'fast' | 'instant' | 'manual' | 'failing';
+/** `real` and `fast` play the file. A `held` clip lasts until it is stopped. */
+export type PlaybackMode = 'real' | 'fast' | 'instant' | 'held' | 'failing';
 
 export interface PlayedClip {
   uri: string;
@@ -12,13 +12,12 @@ const FAST_RATE_FACTOR = 4;
 
 const playedClips: PlayedClip[] = [];
 let mode: PlaybackMode = 'real';
-let resolveManualClip: ((result: PlaybackResult) => void) | undefined;
+let resolveHeldClip: ((result: PlaybackResult) => void) | undefined;
 
 export const playbackControls = {
   setPlaybackMode(newMode: PlaybackMode): void {
     mode = newMode;
   },
-  finishClip: () => resolveManualClip?.('finished'),
   /** Oldest first, since the last page load. */
   listPlayedClips: () => playedClips,
 };
@@ -29,7 +28,7 @@ export function controlPlayback(playback: PlaybackAdapter): PlaybackAdapter {
     fast: (uri, options) =>
       playback.play(uri, { ...options, rate: options.rate * FAST_RATE_FACTOR }),
     instant: () => Promise.resolve('finished'),
-    manual: () => new Promise((resolve) => (resolveManualClip = resolve)),
+    held: () => new Promise((resolve) => (resolveHeldClip = resolve)),
     failing: () => Promise.reject(new Error('Playback failed: the file cannot be decoded')),
   };
   return {
@@ -44,7 +43,7 @@ export function controlPlayback(playback: PlaybackAdapter): PlaybackAdapter {
       return playing;
     },
     stop() {
-      resolveManualClip?.('stopped');
+      resolveHeldClip?.('stopped');
       playback.stop();
     },
   };

@@ -152,7 +152,7 @@ export const selfDrillScenes: SceneGroup = {
     await visitSpeakingDrills(context, 'self');
     await visitRecording(context, 'self');
 
-    await callControl(page, 'setPlaybackMode', 'manual');
+    await callControl(page, 'setPlaybackMode', 'held');
     await tapButton(page, 'Compare');
     await waitForText(page, /^The model$/);
     await capture('drill-self-compare');
