@@ -162,7 +162,8 @@ export const selfDrillScenes: SceneGroup = {
     await capture('summary-self', { includesEnd: true });
     await saveSession(page);
     await tapButton(page, /^Word Initial, Today/);
-    await capture('session-recording', { subject: getButton(page, /^Play the recording/) });
+    await getButton(page, 'Delete session').waitFor();
+    await capture('session-recording', { includesEnd: true });
     await goBack(page);
     await visitDeniedMicrophone(context, 'self');
   },
