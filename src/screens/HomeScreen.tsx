@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { ActiveSoundCard } from '@/components/home/ActiveSoundCard';
 import { OwnPracticeCard, OwnPracticeDetails } from '@/components/home/OwnPractice';
+import { QuickPracticeButton } from '@/components/home/QuickPracticeButton';
 import { QuickStartProvider } from '@/components/session/QuickStartProvider';
 import { FirstStudentCard } from '@/components/students/FirstStudentCard';
 import { QuickStartButton, StudentRow } from '@/components/students/StudentRow';
@@ -91,18 +92,7 @@ function HomeCards({ ownEntry, caseload }: HomeContent) {
     <>
       {ownEntry ? <OwnPracticeCard entry={ownEntry} /> : <ActiveSoundCard />}
       <ButtonRow>
-        {ownEntry && (
-          <Button
-            label="Quick practice"
-            icon="flash-outline"
-            variant="outline"
-            size="small"
-            onPress={() =>
-              navigation.navigate('LevelPicker', { student: null, audience: 'child', moduleId })
-            }
-            style={tw`grow`}
-          />
-        )}
+        {ownEntry && <QuickPracticeButton moduleId={moduleId} audience="child" />}
         <Button
           label="Students"
           icon="people-outline"

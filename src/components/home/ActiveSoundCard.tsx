@@ -1,23 +1,21 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Hero';
 import { Picture } from '@/components/ui/Picture';
 import { Typography } from '@/components/ui/Typography';
 import { MODULE_IMAGES } from '@/constants/images';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useActiveModuleId } from '@/hooks/usePacks';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { useEffectiveWidth } from '@/hooks/useEffectiveWidth';
 import { useTheme } from '@/hooks/useTheme';
 
+import { QuickPracticeButton } from './QuickPracticeButton';
 import { SoundChip } from './SoundChip';
 
 const PICTURE_MIN_WIDTH = 350;
 
 export function ActiveSoundCard() {
   const { tw } = useTheme();
-  const navigation = useAppNavigation();
   const moduleId = useActiveModuleId();
   const updateSettings = useUpdateSettings();
   const effectiveWidth = useEffectiveWidth();
@@ -44,14 +42,7 @@ export function ActiveSoundCard() {
           <Picture source={MODULE_IMAGES[moduleId]} size={88} />
         )}
       </View>
-      <Button
-        label="Quick practice"
-        icon="flash"
-        variant="highlight"
-        onPress={() =>
-          navigation.navigate('LevelPicker', { student: null, audience: 'child', moduleId })
-        }
-      />
+      <QuickPracticeButton moduleId={moduleId} audience="child" isMainAction />
     </HeroCard>
   );
 }

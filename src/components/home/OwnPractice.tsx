@@ -18,6 +18,7 @@ import type { CaseloadEntry } from '@/services/caseload';
 import { selectRecentSpokenSessionIds } from '@/services/session-history';
 import { setStudentModule } from '@/services/students';
 
+import { QuickPracticeButton } from './QuickPracticeButton';
 import { SoundChip } from './SoundChip';
 import { WeekCard } from './WeekCard';
 
@@ -79,16 +80,7 @@ export function OwnPracticeDetails({ entry }: { entry: CaseloadEntry }) {
   return (
     <>
       <ButtonRow>
-        <Button
-          label="Quick practice"
-          icon="flash-outline"
-          variant="outline"
-          size="small"
-          onPress={() =>
-            navigation.navigate('LevelPicker', { student: null, audience: 'adult', moduleId })
-          }
-          style={tw`grow`}
-        />
+        <QuickPracticeButton moduleId={moduleId} audience="adult" />
         <Button
           label="My levels"
           icon="trail-sign-outline"
