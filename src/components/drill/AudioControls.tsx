@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { PressableSurface } from '@/components/ui/PressableSurface';
@@ -16,7 +17,13 @@ interface AudioControlProps extends ControlDiscProps {
   onPress: () => void;
 }
 
-function AudioControl({ label, isDisabled, isChecked, onPress, ...discProps }: AudioControlProps) {
+const AudioControl = memo(function AudioControl({
+  label,
+  isDisabled,
+  isChecked,
+  onPress,
+  ...discProps
+}: AudioControlProps) {
   const { tw } = useTheme();
   const { isCompact } = useDrillLayout();
   return (
@@ -36,7 +43,7 @@ function AudioControl({ label, isDisabled, isChecked, onPress, ...discProps }: A
       )}
     </PressableSurface>
   );
-}
+});
 
 export function AudioControls({ drill }: { drill: ProductionDrillState }) {
   const { tw } = useTheme();

@@ -27,7 +27,11 @@ export function DrillFrame({ session, children }: { session: DrillSession; child
             isTablet && 'max-w-[760px] gap-4',
           )}
         >
-          <SessionToolbar session={session} />
+          <SessionToolbar
+            store={session.store}
+            plan={session.plan}
+            onPause={session.pauseSession}
+          />
           {children}
         </View>
       </TextScaleLimitContext>

@@ -56,7 +56,7 @@ export function ProductionDrill({ session }: { session: DrillSession }) {
       <AudioControls drill={drill} />
       <ScoreButtonGroup
         recordedScore={state.trials[trialIndex]?.score}
-        onScore={drill.completeTrial}
+        onScore={drill.scoreTrial}
       />
       <TrialFooter drill={drill} counts={counts} showsAccuracy={!profile.hasRewards} />
     </>

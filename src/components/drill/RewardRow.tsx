@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -12,18 +13,12 @@ const TRIES_PER_STAR = 10;
 const SLOT_COUNT = 5;
 const STAR_SIZE = 24;
 
-/** A star per ten tries, whatever their scores. Each full row of five stars becomes a count. */
-export function RewardRow({ attemptedCount }: { attemptedCount: number }) {
+/** Each full row of five stars becomes a count. */
+const Stars = memo(function Stars({ starCount }: { starCount: number }) {
   const { tw } = useTheme();
-  const starCount = Math.floor(attemptedCount / TRIES_PER_STAR);
   const bankedCount = Math.max(0, Math.ceil(starCount / SLOT_COUNT) - 1) * SLOT_COUNT;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${formatCount(starCount, 'star')}, ${formatTries(attemptedCount)}`}
-      style={tw`h-8 flex-row items-center justify-center gap-1`}
-    >
+    <>
       <ScaleTransition transitionKey={starCount} initialScale={1.8} style={tw`mr-1`}>
         <Picture source={IMAGES.finch} size={32} />
       </ScaleTransition>
@@ -39,6 +34,22 @@ export function RewardRow({ attemptedCount }: { attemptedCount: number }) {
           <Icon key={slotIndex} name="star" size={STAR_SIZE} tone="line" />
         ),
       )}
+    </>
+  );
+});
+
+/** A star per ten tries, whatever their scores. */
+export function RewardRow({ attemptedCount }: { attemptedCount: number }) {
+  const { tw } = useTheme();
+  const starCount = Math.floor(attemptedCount / TRIES_PER_STAR);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatCount(starCount, 'star')}, ${formatTries(attemptedCount)}`}
+      style={tw`h-8 flex-row items-center justify-center gap-1`}
+    >
+      <Stars starCount={starCount} />
       <Typography variant="smallStrong" tone="secondary" isTabular style={tw`ml-1.5`}>
         {formatTries(attemptedCount)}
       </Typography>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ScalingPressable } from '@/components/ui/ScalingPressable';
@@ -21,7 +22,10 @@ interface ScoreButtonGroupProps {
   onScore: (score: Score) => void;
 }
 
-export function ScoreButtonGroup({ recordedScore, onScore }: ScoreButtonGroupProps) {
+export const ScoreButtonGroup = memo(function ScoreButtonGroup({
+  recordedScore,
+  onScore,
+}: ScoreButtonGroupProps) {
   const { tw } = useTheme();
   return (
     <View style={tw`flex-row gap-2`}>
@@ -46,4 +50,4 @@ export function ScoreButtonGroup({ recordedScore, onScore }: ScoreButtonGroupPro
       ))}
     </View>
   );
-}
+});

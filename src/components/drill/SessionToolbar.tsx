@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { InfoButton } from '@/components/info/InfoButton';
@@ -6,9 +6,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Typography } from '@/components/ui/Typography';
 import { formatDuration } from '@/domain/dates';
+import type { SessionPlan } from '@/domain/session';
 import { getRemainingMs } from '@/domain/session-reducer';
 import { STEPS } from '@/domain/steps';
-import type { DrillSession } from '@/hooks/drill/useDrillSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -32,16 +32,26 @@ function useRemainingSeconds(store: SessionStore): number {
   return remainingSeconds;
 }
 
-export function SessionToolbar({ session }: { session: DrillSession }) {
+interface SessionToolbarProps {
+  store: SessionStore;
+  plan: SessionPlan;
+  onPause: () => void;
+}
+
+export const SessionToolbar = memo(function SessionToolbar({
+  store,
+  plan,
+  onPause,
+}: SessionToolbarProps) {
   const { tw } = useTheme();
-  const { student, stepId, moduleId, audience, plannedMinutes } = session.plan;
-  const remainingSeconds = useRemainingSeconds(session.store);
+  const { student, stepId, moduleId, audience, plannedMinutes } = plan;
+  const remainingSeconds = useRemainingSeconds(store);
   const isTimeUp = remainingSeconds === 0;
   useAnnouncement(isTimeUp ? 'Time is up. Finish this last one.' : null);
 
   return (
     <View style={tw`flex-row items-center gap-3`}>
-      <IconButton icon="pause" label="Pause" onPress={session.pauseSession} />
+      <IconButton icon="pause" label="Pause" onPress={onPause} />
       <View style={tw`flex-1 gap-1.5`}>
         <View style={tw`flex-row items-end gap-2`}>
           <View style={tw`flex-1 flex-row flex-wrap gap-x-1.5`}>
@@ -66,4 +76,4 @@ export function SessionToolbar({ session }: { session: DrillSession }) {
       <InfoButton pageId={STEPS[stepId].level} moduleId={moduleId} audience={audience} />
     </View>
   );
-}
+});

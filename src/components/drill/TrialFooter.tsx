@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -20,7 +21,13 @@ interface FooterActionProps {
   onPress: () => void;
 }
 
-function FooterAction({ label, icon, isDisabled, isTrailing, onPress }: FooterActionProps) {
+const FooterAction = memo(function FooterAction({
+  label,
+  icon,
+  isDisabled,
+  isTrailing,
+  onPress,
+}: FooterActionProps) {
   const { tw } = useTheme();
   return (
     <PressableSurface
@@ -35,7 +42,7 @@ function FooterAction({ label, icon, isDisabled, isTrailing, onPress }: FooterAc
       </Typography>
     </PressableSurface>
   );
-}
+});
 
 interface TrialFooterProps {
   drill: ProductionDrillState;
@@ -81,7 +88,7 @@ export function TrialFooter({ drill, counts, showsAccuracy }: TrialFooterProps) 
         label="Skip"
         icon="play-skip-forward-outline"
         isTrailing
-        onPress={() => drill.completeTrial('skipped')}
+        onPress={drill.skipTrial}
       />
     </View>
   );

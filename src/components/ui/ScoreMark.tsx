@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColorToken } from '@/constants/theme';
@@ -10,7 +11,7 @@ export const SCORE_STYLES = {
   incorrect: { label: 'Incorrect', tone: 'error', path: 'M5.5 5.5l13 13m0-13l-13 13' },
 } satisfies Record<Score, { label: string; tone: ColorToken; path: string }>;
 
-export function ScoreMark({
+export const ScoreMark = memo(function ScoreMark({
   score,
   size,
   tone,
@@ -33,4 +34,4 @@ export function ScoreMark({
       />
     </Svg>
   );
-}
+});

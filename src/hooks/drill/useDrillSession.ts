@@ -14,6 +14,7 @@ import { useAppNavigation } from '../useAppNavigation';
 import { useAppStateChange } from '../useAppStateChange';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useServices } from '../useServices';
+import { useStableHandler } from '../useStableHandler';
 
 export interface DrillInput {
   snapshot: SessionSnapshot;
@@ -94,7 +95,7 @@ export function useDrillSession({ snapshot, pack, stimuli }: DrillInput) {
     getStimulus,
     getFileUri: (path: string) => getPackFileUri(services, pack, path),
     recordResponse,
-    pauseSession,
+    pauseSession: useStableHandler(pauseSession),
     resumeSession,
     endSession: () => void store.dispatch({ type: 'end' }),
   };

@@ -6,6 +6,7 @@ import { getRecordingUri } from '@/services/recordings';
 import { reportUnplayableRecording } from '../useRecordingPlayback';
 import { useServices } from '../useServices';
 import { useSetting } from '../useSettings';
+import { useStableHandler } from '../useStableHandler';
 import { useAutoAdvance } from './useAutoAdvance';
 import { useCardPresentation, useDrillAudio, type CuedClip } from './useDrillAudio';
 import type { DrillSession } from './useDrillSession';
@@ -69,12 +70,14 @@ export function useProductionDrill(session: DrillSession) {
     take: state.currentTake,
     isChorusOn,
     canUndo: state.trials.length > 0 && !recorder.isRecording,
-    completeTrial,
-    undoTrial: () => void store.dispatch({ type: 'undo' }),
-    playModel: () => void playModel(isChorusOn),
-    playTake: () => void audio.playClips(getTakeClips()),
+    // Stable handlers let a score tap render the card and skip the memoized controls.
+    scoreTrial: useStableHandler(completeTrial),
+    skipTrial: useStableHandler(() => completeTrial('skipped')),
+    undoTrial: useStableHandler(() => store.dispatch({ type: 'undo' })),
+    playModel: useStableHandler(() => void playModel(isChorusOn)),
+    playTake: useStableHandler(() => void audio.playClips(getTakeClips())),
+    toggleChorus: useStableHandler(toggleChorus),
     compareTake,
-    toggleChorus,
   };
 }
 

@@ -7,6 +7,7 @@ import { finishTake } from '@/services/recordings';
 
 import { useAppStateChange } from '../useAppStateChange';
 import { useServices } from '../useServices';
+import { useStableHandler } from '../useStableHandler';
 import type { DrillAudio } from './useDrillAudio';
 import type { DrillSession } from './useDrillSession';
 
@@ -91,7 +92,8 @@ export function useTakeRecorder(session: DrillSession, audio: DrillAudio) {
     isRecording,
     isDenied: permission === 'denied',
     hasFailed: failedTrialIndex === trialIndex,
-    toggleRecording: () =>
-      void (isRecording ? stopRecording() : startRecording().catch(reportFailure)),
+    toggleRecording: useStableHandler(
+      () => void (isRecording ? stopRecording() : startRecording().catch(reportFailure)),
+    ),
   };
 }
