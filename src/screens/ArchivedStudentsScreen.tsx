@@ -22,9 +22,7 @@ export function ArchivedStudentsScreen({ navigation }: StackScreenProps<'Archive
     >
       <ScreenList
         data={caseloadQuery.data?.filter((entry) => entry.archived)}
-        renderItem={({ item }) => (
-          <StudentRow entry={item} action={<RestoreStudentButton student={item} />} />
-        )}
+        renderItem={({ item }) => <StudentRow entry={item} ActionButton={RestoreStudentButton} />}
         ListEmptyComponent={
           caseloadQuery.isSuccess ? (
             <EmptyState

@@ -126,7 +126,7 @@ export function HomeScreen() {
           data={content.caseload}
           initialNumToRender={6}
           renderItem={({ item }) => (
-            <StudentRow entry={item} showsAccuracy action={<QuickStartButton entry={item} />} />
+            <StudentRow entry={item} showsAccuracy ActionButton={QuickStartButton} />
           )}
           ListHeaderComponent={
             <View style={tw`gap-3.5 pb-2.5`}>

@@ -82,9 +82,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<'Students'>) {
         )}
         <ScreenList
           data={matches.filter((entry) => !entry.archived)}
-          renderItem={({ item }) => (
-            <StudentRow entry={item} action={<QuickStartButton entry={item} />} />
-          )}
+          renderItem={({ item }) => <StudentRow entry={item} ActionButton={QuickStartButton} />}
           ListEmptyComponent={renderEmptyState()}
           ListFooterComponent={
             archivedCount > 0 ? (

@@ -53,7 +53,7 @@ afterEach(() => jest.useRealTimers());
 it('writes the draft after a tap, not during it', async () => {
   respond('correct');
   expect(await listDrafts(services)).toEqual([]);
-  await advanceTime(100);
+  await advanceTime(0);
   expect(await listDrafts(services)).toMatchObject([{ trials: [{ score: 'correct' }] }]);
 });
 
@@ -126,7 +126,7 @@ async function executeCommand(command: Command): Promise<void> {
     store.dispatch({ type: command });
   } else if (command === 'kill') {
     // A foreground kill within the write delay of a tap precedes its draft, so the delay passes.
-    await advanceTime(store.getState().resumedAtMs === null ? 0 : 100);
+    await advanceTime(0);
     jest.clearAllTimers();
     services = await relaunchServices(services);
     startSession((await listDrafts(services))[0]);

@@ -4,9 +4,6 @@ import { writeDraft } from './drafts';
 import { logError } from './error-log';
 import type { Services } from './services';
 
-/** Long enough for the next card to be painted before the draft is serialized. */
-const WRITE_DELAY_MS = 100;
-
 /**
  * Keeps the draft in step with `store` until the returned function is called. `onFirstFailure` is
  * called once at most; later writes are still attempted.
@@ -34,7 +31,8 @@ export function startDraftWriter(
     if (state.trials.length === 0 && previousState.trials.length === 0) return;
     // A paused app may be in the background, where timers do not run.
     if (state.resumedAtMs === null) flushDraft();
-    else timeoutId ??= setTimeout(flushDraft, WRITE_DELAY_MS);
+    // The next task follows the render of the next card, and writes all of a tap's changes at once.
+    else timeoutId ??= setTimeout(flushDraft, 0);
   });
 
   return () => {

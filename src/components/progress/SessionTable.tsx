@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -56,7 +57,11 @@ export function SessionTableHeader() {
   );
 }
 
-export function SessionTableRow({ session }: { session: SavedSession }) {
+export const SessionTableRow = memo(function SessionTableRow({
+  session,
+}: {
+  session: SavedSession;
+}) {
   const { tw } = useTheme();
   const navigation = useAppNavigation();
   const date = formatShortDate(session, useCurrentHour());
@@ -92,4 +97,4 @@ export function SessionTableRow({ session }: { session: SavedSession }) {
       <Icon name="chevron-forward" size={16} tone="secondary" />
     </PressableSurface>
   );
-}
+});

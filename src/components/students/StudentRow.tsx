@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
 
 import { LetterTile } from '@/components/modules/PastelTile';
@@ -25,10 +25,15 @@ const AVATAR_MIN_WIDTH = 260;
 interface StudentRowProps {
   entry: CaseloadEntry;
   showsAccuracy?: boolean;
-  action: ReactNode;
+  /** A component, because an element would be a new prop on each render of the list. */
+  ActionButton: ComponentType<{ student: CaseloadEntry }>;
 }
 
-export function StudentRow({ entry, showsAccuracy = false, action }: StudentRowProps) {
+export const StudentRow = memo(function StudentRow({
+  entry,
+  showsAccuracy = false,
+  ActionButton,
+}: StudentRowProps) {
   const { tw } = useTheme();
   const navigation = useAppNavigation();
   const nowMs = useCurrentHour();
@@ -66,12 +71,14 @@ export function StudentRow({ entry, showsAccuracy = false, action }: StudentRowP
         </View>
         {ringSession && <AccuracyRing session={ringSession} size="small" />}
       </PressableSurface>
-      {action}
+      <ActionButton student={entry} />
     </Card>
   );
-}
+});
 
-export function QuickStartButton({ entry }: { entry: CaseloadEntry }) {
-  const label = entry.isSelf ? 'Start my practice' : `Start a session with ${entry.name}`;
-  return <IconButton icon="play" label={label} variant="success" onPress={useQuickStart(entry)} />;
+export function QuickStartButton({ student }: { student: CaseloadEntry }) {
+  const label = student.isSelf ? 'Start my practice' : `Start a session with ${student.name}`;
+  return (
+    <IconButton icon="play" label={label} variant="success" onPress={useQuickStart(student)} />
+  );
 }
