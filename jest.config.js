@@ -11,7 +11,10 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, a file's first test also compiles the modules that load on demand.
+  testTimeout: 180_000,
+  // The default leaves one core idle, which on two cores means no parallelism.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
