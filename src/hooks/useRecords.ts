@@ -27,9 +27,18 @@ export const recordKeys = {
 const SAVE_FAILED_MESSAGE =
   'That change couldn’t be saved. Check that the phone has free space, then try again.';
 
-export function useCaseload() {
+interface SubscriptionOptions {
+  /** While false, a change to the records causes no render; the data refreshes once it is true. */
+  subscribed?: boolean;
+}
+
+export function useCaseload(options?: SubscriptionOptions) {
   const services = useServices();
-  return useQuery({ queryKey: recordKeys.caseload(), queryFn: () => listCaseload(services) });
+  return useQuery({
+    queryKey: recordKeys.caseload(),
+    queryFn: () => listCaseload(services),
+    ...options,
+  });
 }
 
 export function useTodayTotals() {
@@ -48,7 +57,11 @@ export function useStudent(studentId: string | undefined) {
   });
 }
 
-export function useModuleHistory(studentId: string | undefined, moduleId: ModuleId) {
+export function useModuleHistory(
+  studentId: string | undefined,
+  moduleId: ModuleId,
+  options?: SubscriptionOptions,
+) {
   const { database } = useServices();
   return useQuery({
     queryKey: recordKeys.history(studentId, moduleId),
@@ -56,6 +69,7 @@ export function useModuleHistory(studentId: string | undefined, moduleId: Module
       studentId === undefined
         ? skipToken
         : () => loadModuleHistory(database, { studentId, moduleId }),
+    ...options,
   });
 }
 

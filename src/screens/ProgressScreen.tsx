@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { HistoryOverview } from '@/components/progress/HistoryOverview';
@@ -26,7 +27,7 @@ interface StudentProgressProps {
 function StudentProgress({ entry, moduleId, picker }: StudentProgressProps) {
   const { tw } = useTheme();
   const navigation = useAppNavigation();
-  const historyQuery = useModuleHistory(entry.id, moduleId);
+  const historyQuery = useModuleHistory(entry.id, moduleId, { subscribed: useIsFocused() });
   const sessions = historyQuery.data?.sessions ?? [];
   const student = { id: entry.id, name: entry.name };
   return (
@@ -76,7 +77,8 @@ function StudentProgress({ entry, moduleId, picker }: StudentProgressProps) {
 }
 
 export function ProgressScreen({ route, navigation }: TabScreenProps<'Progress'>) {
-  const caseloadQuery = useCaseload();
+  // The chart is slow to render, and each Save would otherwise render it in the hidden tab.
+  const caseloadQuery = useCaseload({ subscribed: useIsFocused() });
   const entries = caseloadQuery.data ?? [];
   const currentEntries = entries.filter((entry) => !entry.archived);
   const chosenEntry = entries.find((entry) => entry.id === route.params?.studentId);
