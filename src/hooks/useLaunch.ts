@@ -35,8 +35,13 @@ async function loadReadyState(services: Services, onCorruption: () => void): Pro
 
   const queryClient = createQueryClient((error) => void handleFailure(error));
   queryClient.setQueryData(packKeys.list(), await listModulePacks(services));
-  queryClient.setQueryData(recordKeys.caseload(), await listCaseload(services));
-  return { status: 'ready', services, queryClient, drafts: await listDrafts(services) };
+  const drafts = await listDrafts(services);
+  // A prefetch never rejects: Home shows the failure, and Settings stays reachable.
+  await queryClient.prefetchQuery({
+    queryKey: recordKeys.caseload(),
+    queryFn: () => listCaseload(services),
+  });
+  return { status: 'ready', services, queryClient, drafts };
 }
 
 /** Reuses `openedServices` after a crash, because the app has one database connection. */
