@@ -68,7 +68,8 @@ const DARK_COLORS: ColorTokens = {
   muted: '#1A1D1C',
   line: '#2A2E2C',
   control: '#68716C',
-  halo: '#FFFFFF2E',
+  // Nearly opaque, because gray and black pictures disappear on a dark disc.
+  halo: '#FFFFFFE0',
   ink: '#F0F2F1',
   secondary: '#9AA39E',
   success: '#4ADE80',

@@ -6,7 +6,7 @@ import { useDrillLayout } from '@/hooks/drill/useDrillLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 const WORD_SIZES = { compact: 44, regular: 56, tablet: 84 };
-const UTTERANCE_SIZES = { compact: 23, regular: 34, tablet: 48 };
+const UTTERANCE_SIZES = { compact: 22, regular: 34, tablet: 48 };
 const CARD_INSET = 96;
 /** The mean advance of Nunito ExtraBold in a word of wide letters, in em. */
 const CHARACTER_WIDTH = 0.62;
