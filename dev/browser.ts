@@ -1,4 +1,3 @@
-import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -21,15 +20,4 @@ export function findChromium(): string {
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
   }
   return executablePath;
-}
-
-/**
- * Headless Chromium with a microphone that produces a tone. A context may use it when it is created
- * with `permissions: ['microphone']`; any other context denies the request.
- */
-export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
-  return chromium.launch({
-    executablePath: findChromium(),
-    args: [...LAUNCH_ARGUMENTS, ...extraArguments],
-  });
 }

@@ -14,7 +14,6 @@ const SHARED_COLORS = {
   'below-goal': '#D97706',
   scrim: '#00000080',
   thumb: '#FFFFFF',
-  'on-pastel': '#171717',
 };
 
 const LIGHT_COLORS = {
