@@ -26,7 +26,6 @@ export type ModuleStatus =
 
 /** Resolves when the user cancels, so that a cancellation does not show as a failure. */
 async function downloadPack(services: Services, moduleId: ModuleId): Promise<void> {
-  if (useDownloadStore.getState()[moduleId]) return;
   const controller = new AbortController();
   const onProgress = (fraction: number) => setActiveDownload(moduleId, { controller, fraction });
   onProgress(0);
@@ -74,6 +73,11 @@ export function useModuleDownload(moduleId: ModuleId) {
     meta: { errorMessage: `The ${moduleId} sound couldn’t be removed. Try again.` },
   });
 
+  function startDownload(): void {
+    // A second mutation would clear the running download's progress when it settled.
+    if (!useDownloadStore.getState()[moduleId]) installation.mutate();
+  }
+
   function getStatus(): ModuleStatus {
     if (downloadPercent !== null) return { type: 'downloading', fraction: downloadPercent / 100 };
     const manifest = manifestQuery.data;
@@ -98,7 +102,7 @@ export function useModuleDownload(moduleId: ModuleId) {
 
   return {
     status: getStatus(),
-    startDownload: () => installation.mutate(),
+    startDownload,
     cancelDownload: () => useDownloadStore.getState()[moduleId]?.controller.abort(),
     removeModule: () => removal.mutate(),
   };
